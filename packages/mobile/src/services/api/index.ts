@@ -1,2 +1,2 @@
-export { createHttpClient } from './createHttpClient';
 export { ApiError, hasErrorCode, OfflineError } from './errors';
+export { sendRequest } from './sendRequest';

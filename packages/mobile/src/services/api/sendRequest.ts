@@ -1,28 +1,29 @@
-import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { isPlainObject } from 'es-toolkit';
 
+import type { NetworkService } from '../types';
 import { ApiError, type ApiErrorBody, OfflineError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const STATUSES_WITHOUT_BODY = [202, 204];
 
-/** Creates the client for the Creasebook API. Its requests reject with `OfflineError` or `ApiError`. */
-export function createHttpClient(config: Pick<AxiosRequestConfig, 'baseURL' | 'adapter'>): AxiosInstance {
-    const client = create({ ...config, timeout: REQUEST_TIMEOUT_MS });
-    client.interceptors.response.use(verifyResponseOrigin, (error: unknown) => Promise.reject(convertError(error)));
-    return client;
+/** Sends one request to the API and returns the response body. Rejects with `OfflineError` or `ApiError`. */
+export async function sendRequest<Body = void>(network: NetworkService, request: AxiosRequestConfig): Promise<Body> {
+    const response = await axios
+        .request<Body>({ baseURL: network.apiUrl, adapter: network.adapter, timeout: REQUEST_TIMEOUT_MS, ...request })
+        .catch((error: unknown) => Promise.reject(convertError(error)));
+    if (!isApiResponse(response)) {
+        throw createForeignResponseError(response);
+    }
+    return response.data;
 }
 
 /** A captive portal answers any request with status 200 and its login page. */
-function verifyResponseOrigin(response: AxiosResponse<unknown>): AxiosResponse<unknown> {
-    const isFromApi =
-        response.config.responseType === 'arraybuffer'
-            ? response.headers['content-type'] === 'application/zip'
-            : STATUSES_WITHOUT_BODY.includes(response.status) || isPlainObject(response.data);
-    if (!isFromApi) {
-        throw createForeignResponseError(response);
+function isApiResponse(response: AxiosResponse<unknown>): boolean {
+    if (response.config.responseType === 'arraybuffer') {
+        return response.headers['content-type'] === 'application/zip';
     }
-    return response;
+    return STATUSES_WITHOUT_BODY.includes(response.status) || isPlainObject(response.data);
 }
 
 /** An `AxiosError` holds the bearer token and the request body, so it never leaves this module. */
