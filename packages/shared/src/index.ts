@@ -1,0 +1,14 @@
+export * from './domain/constants';
+export * from './domain/games';
+export * from './domain/minutes';
+export * from './domain/ordering';
+export * from './domain/seasons';
+export type * from './domain/types';
+export * from './rink/coordinates';
+export * from './rink/dangerZones';
+export * from './rink/markings';
+export * from './rink/net';
+export * from './statistics/rates';
+export * from './statistics/streaks';
+export * from './statistics/summary';
+export * from './statistics/totals';
