@@ -1,0 +1,110 @@
+import type { User } from '@creasebook/shared';
+import { compact } from 'es-toolkit';
+
+import { reportError } from '../../services/crashReporting/reportError';
+import type { Services } from '../../services/types';
+import type { AppThunk } from '../types';
+import { createSession, findSession } from './api';
+import {
+    createUnassignedSecret,
+    getOrCreateUnassignedSecret,
+    readCredentialUserIds,
+    readDeviceSecret,
+    removeCredential,
+    writeCredential,
+} from './credentials';
+import { SessionEndedError } from './errors';
+import { selectLastSignOut, selectSignedInUser, selectSignedInUsers } from './selectors';
+import { profilesDiscovered, profileSwitched, signedIn, signedOut } from './slice';
+import type { NewProfile, SessionResponse } from './types';
+
+export type SignInResult = 'signedIn' | 'chooseProfile' | 'createProfile' | 'recoverAccount';
+
+type DeviceSession = SessionResponse & { deviceSecret: string };
+
+/** Stores the credential and makes its user the active profile. */
+export function activateSession({ user, deviceSecret, accessToken }: DeviceSession): AppThunk<Promise<User>> {
+    return async (dispatch, getState, { secureStorage }) => {
+        await writeCredential(secureStorage, { userId: user.id, deviceSecret, accessToken });
+        dispatch(selectSignedInUser(getState(), user.id) ? profileSwitched({ userId: user.id }) : signedIn({ user }));
+        return user;
+    };
+}
+
+/** Returns null when the keychain has no secret for `userId`, or the server refuses it. */
+async function findStoredSession({ network, secureStorage }: Services, userId: string): Promise<DeviceSession | null> {
+    const deviceSecret = await readDeviceSecret(secureStorage, userId);
+    if (deviceSecret === null) {
+        return null;
+    }
+    const session = await findSession(network, deviceSecret);
+    return session && { ...session, deviceSecret };
+}
+
+/** Signs in if this device holds exactly one account. Otherwise returns the step that the user takes next. */
+export function signIn(): AppThunk<Promise<SignInResult>> {
+    return async (dispatch, getState, services) => {
+        if (selectSignedInUsers(getState()).length > 0) {
+            return 'chooseProfile';
+        }
+
+        const userIds = await readCredentialUserIds(services.secureStorage);
+        const sessions = compact(await Promise.all(userIds.map((userId) => findStoredSession(services, userId))));
+        if (sessions.length > 1) {
+            dispatch(profilesDiscovered({ users: sessions.map((session) => session.user) }));
+            return 'chooseProfile';
+        }
+        if (sessions[0]) {
+            await dispatch(activateSession(sessions[0]));
+            return 'signedIn';
+        }
+
+        const deviceSecret = await getOrCreateUnassignedSecret(services);
+        const session = await findSession(services.network, deviceSecret);
+        if (session === null) {
+            return selectLastSignOut(getState())?.isRecoverable ? 'recoverAccount' : 'createProfile';
+        }
+        await dispatch(activateSession({ ...session, deviceSecret }));
+        return 'signedIn';
+    };
+}
+
+/** Signs in with a known `deviceSecret`. With `profile`, an unknown secret creates the account. */
+export function signInWithSecret(deviceSecret: string, profile?: NewProfile): AppThunk<Promise<User>> {
+    return async (dispatch, _getState, { network }) =>
+        dispatch(activateSession({ ...(await createSession(network, deviceSecret, profile)), deviceSecret }));
+}
+
+export function createProfile(profile: NewProfile): AppThunk<Promise<User>> {
+    return async (dispatch, _getState, services) => {
+        const deviceSecret = await getOrCreateUnassignedSecret(services);
+        const session = await createSession(services.network, deviceSecret, profile);
+        if (session.user.role === profile.role && session.user.displayName === profile.displayName) {
+            return dispatch(activateSession({ ...session, deviceSecret }));
+        }
+        // An earlier request, whose response was lost, assigned the secret to a different account.
+        return dispatch(signInWithSecret(await createUnassignedSecret(services), profile));
+    };
+}
+
+/** Activates the profile of `userId`. Needs the network only if that profile is signed out. */
+export function switchProfile(userId: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState, services) => {
+        if (selectSignedInUser(getState(), userId)) {
+            dispatch(profileSwitched({ userId }));
+            return;
+        }
+        const session = await findStoredSession(services, userId);
+        if (session === null) {
+            dispatch(signedOut({ userId, reason: 'revoked' }));
+            throw new SessionEndedError(userId);
+        }
+        await dispatch(activateSession(session));
+    };
+}
+
+/** Removes a credential that the server has already deleted. A leftover one is harmless, so a failure is only reported. */
+export function discardCredential(userId: string): AppThunk<Promise<void>> {
+    return (_dispatch, _getState, { crashReporter, secureStorage }) =>
+        removeCredential(secureStorage, userId).catch((error) => reportError(crashReporter, error));
+}
