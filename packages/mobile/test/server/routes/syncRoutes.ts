@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { requireAccess } from '../access';
+import { applyUpload, type Upload, uploadSchema } from '../applyUpload';
+import { HttpError, parseInput } from '../http';
+import type { InMemoryDatabase } from '../InMemoryDatabase';
+import { readChanges, requireValidCursor } from '../recordReads';
+import { requireReadableOwnerId } from './requireReadableOwnerId';
+import type { Routes } from './types';
+
+const MAX_UPLOAD_RECORD_COUNT = 1000;
+
+const changesQuerySchema = z.object({ cursor: z.coerce.number().int().min(0).default(0) });
+
+/** Returns the ids that `upload` names, directly or through a shot. */
+function collectNamedIds(database: InMemoryDatabase, { seasons, games, shots, deletions }: Upload): Set<unknown> {
+    return new Set([
+        ...[...seasons, ...games, ...deletions].map((record) => record.id),
+        ...shots.map((shot) => shot.gameId),
+        ...deletions.map((deletion) => database.shots.get(String(deletion.id))?.fields.gameId),
+    ]);
+}
+
+export const syncRoutes: Routes = {
+    'POST /sync': ({ database, request, user }) => {
+        requireAccess(user.role === 'goaltender');
+        const upload = parseInput(uploadSchema, request.body);
+        const recordCount = upload.seasons.length + upload.games.length + upload.shots.length + upload.deletions.length;
+        if (recordCount > MAX_UPLOAD_RECORD_COUNT) {
+            throw new HttpError(400, 'limit_exceeded', `${recordCount} records exceed the limit of ${MAX_UPLOAD_RECORD_COUNT}.`);
+        }
+        requireValidCursor(database, user.id, upload.cursor);
+        const namedIds = collectNamedIds(database, upload);
+        const rejections = applyUpload(database, user.id, upload);
+        return { status: 200, body: { ...readChanges(database, user.id, upload.cursor, namedIds), rejections } };
+    },
+
+    'GET /changes': (context) => {
+        const ownerId = requireReadableOwnerId(context);
+        const { cursor } = parseInput(changesQuerySchema, context.request.query);
+        requireValidCursor(context.database, ownerId, cursor);
+        return { status: 200, body: readChanges(context.database, ownerId, cursor, new Set()) };
+    },
+};
