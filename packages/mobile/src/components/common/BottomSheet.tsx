@@ -1,0 +1,73 @@
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { Animated, Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { MAX_CONTENT_WIDTH, radius, spacing, useAppTheme } from '../../styles';
+import { SectionHeader } from './SectionHeader';
+
+interface BottomSheetProps extends PropsWithChildren {
+    title: string;
+    onDismiss: () => void;
+    dismissLabel?: string;
+}
+
+const SLIDE_DISTANCE = 48;
+const SLIDE_DURATION_MS = 160;
+
+/** A modal sheet, open while it is mounted. The backdrop and Android's back button dismiss it. It does not avoid the keyboard. */
+export function BottomSheet({ title, onDismiss, dismissLabel = 'Close', children }: BottomSheetProps): ReactElement {
+    const { colors } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const maxHeight = useWindowDimensions().height - insets.top - spacing.xxl;
+    const isReducedMotion = useReducedMotion();
+    const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        Animated.timing(translateY, {
+            toValue: 0,
+            duration: isReducedMotion ? 0 : SLIDE_DURATION_MS,
+            useNativeDriver: true,
+        }).start();
+    }, [isReducedMotion, translateY]);
+
+    return (
+        <Portal>
+            <Modal
+                visible
+                onDismiss={onDismiss}
+                overlayAccessibilityLabel="Dismiss"
+                style={styles.modal}
+                contentContainerStyle={styles.container}
+            >
+                <Animated.View
+                    role="dialog"
+                    aria-label={title}
+                    style={[
+                        styles.sheet,
+                        {
+                            maxHeight,
+                            backgroundColor: colors.surface,
+                            paddingBottom: insets.bottom + spacing.lg,
+                            transform: [{ translateY }],
+                        },
+                    ]}
+                >
+                    <SectionHeader title={title} action={{ label: dismissLabel, onPress: onDismiss }} />
+                    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                        {children}
+                    </ScrollView>
+                </Animated.View>
+            </Modal>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
+    container: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+    sheet: { gap: spacing.md, padding: spacing.lg, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+    content: { gap: spacing.md },
+});

@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { spacing, useAppTheme } from '../../styles';
+import { SecondaryText } from './Typography';
+
+export interface FieldProps {
+    label: string;
+    error?: string;
+    /** Shown below the control while there is no `error`. */
+    hint?: string;
+    style?: StyleProp<ViewStyle>;
+}
+
+/** The label, error and hint around a form control. */
+export function Field({ label, error, hint, style, children }: PropsWithChildren<FieldProps>): ReactElement {
+    const { colors } = useAppTheme();
+    return (
+        <View style={[styles.field, style]}>
+            <Text variant="labelLarge">{label}</Text>
+            {children}
+            {error ? (
+                <SecondaryText role="alert" aria-live="polite" color={colors.error}>
+                    {error}
+                </SecondaryText>
+            ) : null}
+            {hint && !error ? <SecondaryText>{hint}</SecondaryText> : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: spacing.xs },
+});

@@ -1,0 +1,46 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { brandColors, spacing } from '../../styles';
+import { Figure, Overline } from './Typography';
+
+export interface ScoreboardFigure {
+    label: string;
+    value: string | number;
+    isAccent?: boolean;
+}
+
+/** The widest digit of the figure typeface, as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.46;
+const RESERVED_WIDTH_PER_FIGURE = 24;
+
+/** A row of figures on the scoreboard colour. Each has the accessibility label "<label>: <value>". */
+export function ScoreboardFigures({ figures, size = 42 }: { figures: ScoreboardFigure[]; size?: number }): ReactElement {
+    const { width } = useWindowDimensions();
+    const characterCount = sumBy(figures, (figure) => String(figure.value).length);
+    const availableWidth = width - figures.length * RESERVED_WIDTH_PER_FIGURE;
+    const fittedSize = Math.min(size, Math.floor(availableWidth / (characterCount * DIGIT_WIDTH_RATIO)));
+
+    return (
+        <View style={styles.row}>
+            {figures.map(({ label, value, isAccent }) => (
+                <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+                    <Figure
+                        size={fittedSize}
+                        allowFontScaling={false}
+                        color={isAccent ? brandColors.accent : brandColors.onScoreboard}
+                    >
+                        {value}
+                    </Figure>
+                    <Overline color={brandColors.onScoreboardVariant}>{label}</Overline>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.xs },
+    figure: { alignItems: 'center' },
+});

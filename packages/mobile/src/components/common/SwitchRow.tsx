@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Switch } from 'react-native-paper';
+
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+    title: string;
+    description?: string;
+    leading?: ReactNode;
+    value: boolean;
+    onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+    return <ListRow {...rowProps} trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} />} />;
+}

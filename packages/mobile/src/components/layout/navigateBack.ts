@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+/** Returns to the previous screen, or to the start screen when a link opened this one directly. */
+export function navigateBack(): void {
+    if (router.canGoBack()) {
+        router.back();
+    } else {
+        router.replace('/');
+    }
+}
