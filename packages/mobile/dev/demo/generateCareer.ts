@@ -23,6 +23,7 @@ export interface Career {
     games: GameWithShots[];
 }
 
+const DEFAULT_SEED = 3;
 const DATE_FORMAT = 'YYYY-MM-DD';
 const AGE_GROUPS = ['U11', 'U13', 'U13', 'U15', 'U15', 'U18', 'U18', 'U18'];
 /** The goal rate falls steadily between these values, so the goaltender improves over the career. */
@@ -65,7 +66,13 @@ function generateStartTimes(season: Season, gameCount: number, today: Date): str
 
 /** Generates a youth goaltender's seasons and final games. Equal options give an equal career. */
 export function generateCareer(options: CareerOptions): Career {
-    const { ownerId, gameCount, seasonCount = clamp(Math.ceil(gameCount / 50), 2, 20), today = new Date(), seed = 1 } = options;
+    const {
+        ownerId,
+        gameCount,
+        seasonCount = clamp(Math.ceil(gameCount / 50), 2, 20),
+        today = new Date(),
+        seed = DEFAULT_SEED,
+    } = options;
     const context = { random: new SeededRandom(seed), ownerId, createId: createIdGenerator(ownerId) };
     // A season that started in September has enough past days for its games from November on.
     const firstStartYear = moment(today).subtract(10, 'months').year() - seasonCount + 1;
