@@ -1,0 +1,12 @@
+from django.urls import include, path
+
+from creasebook.common.views import HealthView
+
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("", include("creasebook.accounts.urls")),
+]
+
+handler400 = "creasebook.common.views.handle_bad_request"
+handler404 = "creasebook.common.views.handle_not_found"
+handler500 = "creasebook.common.views.handle_server_error"

@@ -1,0 +1,56 @@
+import uuid
+
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.db import models
+from django.db.models import Q
+
+from creasebook.common.clock import get_current_time
+
+DISPLAY_NAME_MAX_LENGTH = 40
+DEVICE_NAME_MAX_LENGTH = 60
+REMINDER_LEAD_HOURS = [0, 1, 3, 24]
+
+
+class Role(models.TextChoices):
+    GOALTENDER = "goaltender"
+    VIEWER = "viewer"
+
+
+class User(AbstractBaseUser):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    display_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH)
+    role = models.CharField(choices=Role.choices)
+    # The verified recovery email, or "" without one. It is not unique: siblings share a parent's address.
+    email = models.EmailField(blank=True, db_index=True)
+    push_enabled = models.BooleanField(default=False)
+    reminder_lead_hours = models.PositiveSmallIntegerField()
+    achievement_alerts = models.BooleanField()
+    # The last revision given to one of this owner's records. Sync cursors are values of this counter.
+    revision = models.BigIntegerField(default=0)
+    created_at = models.DateTimeField(default=get_current_time)
+
+    USERNAME_FIELD = "id"
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(name="user_display_name_present", condition=~Q(display_name="")),
+            models.CheckConstraint(name="user_role_valid", condition=Q(role__in=Role.values)),
+            models.CheckConstraint(name="user_reminder_lead_valid", condition=Q(reminder_lead_hours__in=REMINDER_LEAD_HOURS)),
+        ]
+
+    def __str__(self) -> str:
+        return f"User {self.id}"
+
+
+class DeviceCredential(models.Model):
+    """One signed-in phone. Deleting the row invalidates its device secret and its access tokens."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="credentials")
+    secret_hash = models.CharField(max_length=64, unique=True)
+    device_name = models.CharField(max_length=DEVICE_NAME_MAX_LENGTH, blank=True)
+    created_at = models.DateTimeField(default=get_current_time)
+    last_used_at = models.DateTimeField(default=get_current_time)
+
+    def __str__(self) -> str:
+        return f"DeviceCredential {self.id}"

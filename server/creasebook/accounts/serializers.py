@@ -1,0 +1,60 @@
+from typing import Any
+
+from django.core.validators import RegexValidator
+from rest_framework import serializers
+
+from creasebook.accounts.authentication import create_access_token
+from creasebook.accounts.models import (
+    DEVICE_NAME_MAX_LENGTH,
+    DISPLAY_NAME_MAX_LENGTH,
+    REMINDER_LEAD_HOURS,
+    DeviceCredential,
+    Role,
+    User,
+)
+from creasebook.common.fields import BooleanField, ChoiceField, DateTimeField, TextField
+
+
+class UserSerializer(serializers.Serializer[User]):
+    id = serializers.UUIDField()
+    displayName = serializers.CharField(source="display_name")
+    role = serializers.ChoiceField(Role.choices)
+    email = serializers.SerializerMethodField()
+    pushEnabled = serializers.BooleanField(source="push_enabled")
+    reminderLeadHours = serializers.ChoiceField(REMINDER_LEAD_HOURS, source="reminder_lead_hours")
+    achievementAlerts = serializers.BooleanField(source="achievement_alerts")
+    createdAt = DateTimeField(source="created_at")
+
+    def get_email(self, user: User) -> str | None:
+        return user.email or None
+
+
+class UserUpdateSerializer(serializers.Serializer[Any]):
+    displayName = TextField(source="display_name", max_length=DISPLAY_NAME_MAX_LENGTH, required=False)
+    pushEnabled = BooleanField(source="push_enabled", required=False)
+    reminderLeadHours = ChoiceField(REMINDER_LEAD_HOURS, source="reminder_lead_hours", required=False)
+    achievementAlerts = BooleanField(source="achievement_alerts", required=False)
+
+
+class ProfileSerializer(serializers.Serializer[Any]):
+    displayName = TextField(source="display_name", max_length=DISPLAY_NAME_MAX_LENGTH)
+    role = ChoiceField(Role.choices)
+
+
+class DeviceSerializer(serializers.Serializer[Any]):
+    deviceSecret = TextField(
+        source="device_secret", validators=[RegexValidator(r"^[0-9a-fA-F]{64}$", "Must be 64 hexadecimal digits.")]
+    )
+    deviceName = TextField(source="device_name", max_length=DEVICE_NAME_MAX_LENGTH, required=False)
+
+
+class SignInSerializer(DeviceSerializer):
+    profile = ProfileSerializer(required=False)
+
+
+class SessionSerializer(serializers.Serializer[DeviceCredential]):
+    accessToken = serializers.SerializerMethodField("get_access_token")
+    user = UserSerializer()
+
+    def get_access_token(self, credential: DeviceCredential) -> str:
+        return create_access_token(credential)

@@ -1,0 +1,29 @@
+from collections.abc import Collection, Mapping
+from uuid import UUID
+
+from creasebook.accounts.models import User
+from creasebook.notifications.models import Alert
+from creasebook.sharing.selectors import get_active_links
+
+
+def create_badge_alerts(*, owner: User, game_ids_by_badge_key: Mapping[str, UUID]) -> None:
+    """Alert `owner` and the active viewers, if opted in, to newly earned badges. An existing alert is not repeated."""
+    if not game_ids_by_badge_key:
+        return
+    # The row locks keep a viewer's account deletion from removing a link before this transaction commits.
+    links = get_active_links(owner.id).filter(viewer__achievement_alerts=True).select_for_update(of=["self"], no_key=True)
+    link_ids_by_recipient_id: dict[UUID, UUID | None] = dict(links.values_list("viewer_id", "id"))
+    if owner.achievement_alerts:
+        link_ids_by_recipient_id[owner.id] = None
+    alerts = [
+        Alert(recipient_id=recipient_id, owner=owner, share_link_id=link_id, badge_key=badge_key, game_id=game_id)
+        for recipient_id, link_id in link_ids_by_recipient_id.items()
+        for badge_key, game_id in game_ids_by_badge_key.items()
+    ]
+    Alert.objects.bulk_create(
+        alerts, update_conflicts=True, unique_fields=["recipient", "owner", "badge_key", "game_id"], update_fields=["is_withdrawn"]
+    )
+
+
+def withdraw_badge_alerts(*, owner: User, badge_keys: Collection[str]) -> None:
+    Alert.objects.filter(owner=owner, badge_key__in=badge_keys).update(is_withdrawn=True)
