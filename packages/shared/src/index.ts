@@ -1,3 +1,4 @@
+export * from './badges';
 export * from './domain/constants';
 export * from './domain/games';
 export * from './domain/minutes';

@@ -1,0 +1,2 @@
+export * from './calculateBadges';
+export * from './definitions';
