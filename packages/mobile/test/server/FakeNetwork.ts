@@ -1,5 +1,6 @@
 import axios, { type AxiosAdapter, AxiosError, AxiosHeaders, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { cloneDeep } from 'es-toolkit';
+
 import { FakeSocket } from './FakeSocket';
 import { type ApiRequest, type ApiResponse, HttpError } from './http';
 import { type InMemoryServer, parseUrl } from './InMemoryServer';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { findCaller } from './access';
 import type { ChangeNotification } from './InMemoryDatabase';
 import type { InMemoryServer } from './InMemoryServer';

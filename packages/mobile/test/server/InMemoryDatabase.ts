@@ -65,7 +65,7 @@ export class InMemoryDatabase {
     readonly shareLinks = new Map<string, ShareLinkRow>();
     readonly failedRedemptionTimesByUserId = new Map<string, number[]>();
     readonly achievementsByOwnerId = new Map<string, AchievementRow[]>();
-    readonly alerts = new Map<string, AlertRow>();
+    readonly alertsByKey = new Map<string, AlertRow>();
     /** Socket notifications that are sent when the current request ends. */
     readonly queuedNotifications: ChangeNotification[] = [];
     private sequenceNumber = 0;

@@ -2,6 +2,7 @@ import { findCaller, notifyReaders } from './access';
 import { applyUpload, uploadSchema } from './applyUpload';
 import { type ApiRequest, type ApiResponse, HttpError, requireFound } from './http';
 import { type ChangeNotification, deleteRows, InMemoryDatabase, type ShareLinkRow, type UserRow } from './InMemoryDatabase';
+import { recalculateAchievements } from './recalculateAchievements';
 import { listOrderedGames, serializeGameWithShots } from './recordReads';
 import { accountRoutes, createUser, eraseOwnerRecords, issueAccessToken, publicRoutes } from './routes/accountRoutes';
 import { achievementRoutes } from './routes/achievementRoutes';
@@ -124,6 +125,7 @@ export class InMemoryServer {
         const previousRevision = this.database.getRevision(ownerId);
         const result = operation();
         if (this.database.getRevision(ownerId) > previousRevision) {
+            recalculateAchievements(this.database, ownerId);
             notifyReaders(this.database, ownerId);
         }
         for (const notification of this.database.queuedNotifications.splice(0)) {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { type FieldErrors, HttpError, parseInput } from './http';
 import type { InMemoryDatabase } from './InMemoryDatabase';
 import {
@@ -28,7 +29,7 @@ export type Upload = z.infer<typeof uploadSchema>;
 
 export interface Rejection {
     type: RecordType;
-    id: unknown;
+    id: string;
     code: string;
     message: string;
     fields?: FieldErrors;
@@ -68,7 +69,8 @@ export function applyUpload(database: InMemoryDatabase, ownerId: string, upload:
                 if (!(error instanceof HttpError)) {
                     throw error;
                 }
-                rejections.push({ type, id: record.id, code: error.code, message: error.message, fields: error.details.fields });
+                const id = typeof record.id === 'string' ? record.id : '';
+                rejections.push({ type, id, code: error.code, message: error.message, fields: error.details.fields });
             }
         }
     }

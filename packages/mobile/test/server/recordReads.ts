@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+
 import { HttpError } from './http';
 import { type GameRow, type InMemoryDatabase, listOwnedRows, type RecordRow } from './InMemoryDatabase';
 import type { GameInput, RecordType, SeasonInput, ShotInput } from './schemas';

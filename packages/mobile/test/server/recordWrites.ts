@@ -1,4 +1,5 @@
 import { pick } from 'es-toolkit';
+
 import { createValidationError, HttpError } from './http';
 import { type GameRow, type InMemoryDatabase, listOwnedRows } from './InMemoryDatabase';
 import { GAME_STATUSES, type GameInput, type RecordType, type SeasonInput, type ShotInput } from './schemas';
@@ -57,11 +58,14 @@ function updateGameRow(database: InMemoryDatabase, row: GameRow, game: GameInput
 
 export function mergeGame(database: InMemoryDatabase, ownerId: string, game: GameInput): void {
     const storedRow = database.games.get(game.id);
-    const seasonRow = database.seasons.get(game.seasonId);
+    // A superseded edit does not move the game, so its own seasonId is not checked.
+    const { seasonId } = storedRow && game.updatedAt <= storedRow.fields.updatedAt ? storedRow.fields : game;
+    const seasonRow = database.seasons.get(seasonId);
     rejectForeignRow(storedRow, ownerId, game.id);
-    rejectUnless(!hasTombstone(database, ownerId, 'season', game.seasonId), 'parent_deleted', game.id);
+    rejectForeignRow(seasonRow, ownerId, game.id);
+    rejectUnless(!hasTombstone(database, ownerId, 'season', seasonId), 'parent_deleted', game.id);
     rejectUnless(!hasTombstone(database, ownerId, 'game', game.id), 'record_deleted', game.id);
-    rejectUnless(seasonRow?.ownerId === ownerId, 'parent_missing', game.id);
+    rejectUnless(seasonRow, 'parent_missing', game.id);
     if (storedRow) {
         updateGameRow(database, storedRow, game);
         return;
@@ -74,13 +78,14 @@ export function mergeGame(database: InMemoryDatabase, ownerId: string, game: Gam
 export function mergeShot(database: InMemoryDatabase, ownerId: string, shot: ShotInput): void {
     const storedRow = database.shots.get(shot.id);
     const gameRow = database.games.get(shot.gameId);
-    rejectForeignRow(storedRow, ownerId, shot.id);
-    if (storedRow && storedRow.fields.gameId !== shot.gameId) {
+    if (storedRow?.ownerId === ownerId && storedRow.fields.gameId !== shot.gameId) {
         throw createValidationError({ gameId: ['A shot cannot change game.'] });
     }
+    rejectForeignRow(storedRow, ownerId, shot.id);
+    rejectForeignRow(gameRow, ownerId, shot.id);
     rejectUnless(!hasTombstone(database, ownerId, 'game', shot.gameId), 'parent_deleted', shot.id);
     rejectUnless(!hasTombstone(database, ownerId, 'shot', shot.id), 'record_deleted', shot.id);
-    rejectUnless(gameRow?.ownerId === ownerId, 'parent_missing', shot.id);
+    rejectUnless(gameRow, 'parent_missing', shot.id);
     rejectUnless(storedRow || gameRow.shots.size < MAX_SHOT_COUNT, 'limit_exceeded', shot.id);
     if (!storedRow || shot.updatedAt > storedRow.fields.updatedAt) {
         database.shots.set(shot.id, { ownerId, fields: shot });

@@ -1,4 +1,5 @@
 import { create as createAxios } from 'axios';
+
 import { FakeNetwork, InMemoryServer } from '..';
 
 async function createSignedInClient() {

@@ -1,5 +1,6 @@
 import { remove } from 'es-toolkit';
 import { z } from 'zod';
+
 import { findUserByDeviceSecret, notifyReaders } from '../access';
 import { HttpError, parseInput } from '../http';
 import { deleteRows, type InMemoryDatabase, type UserRow } from '../InMemoryDatabase';
@@ -75,7 +76,7 @@ export const accountRoutes: Routes = {
         notifyReaders(database, user.id);
         eraseOwnerRecords(database, user.id);
         deleteRows(database.shareLinks, (link) => link.ownerId === user.id || link.viewerId === user.id);
-        deleteRows(database.alerts, (alert) => alert.ownerId === user.id || alert.recipientId === user.id);
+        deleteRows(database.alertsByKey, (alert) => alert.ownerId === user.id || alert.recipientId === user.id);
         deleteRows(database.userIdsByDeviceSecret, (userId) => userId === user.id);
         remove(database.deviceTokens, (device) => device.userId === user.id);
         database.users.delete(user.id);

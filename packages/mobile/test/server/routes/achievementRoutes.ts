@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit';
+
 import { listReaderIds } from '../access';
 import { createListResponse } from '../http';
 import type { AlertRow, InMemoryDatabase } from '../InMemoryDatabase';
@@ -21,7 +22,7 @@ export const achievementRoutes: Routes = {
         createListResponse(context.request, context.database.achievementsByOwnerId.get(requireReadableOwnerId(context)) ?? []),
 
     'GET /alerts': ({ database, request, user }) => {
-        const results = [...database.alerts.values()]
+        const results = [...database.alertsByKey.values()]
             .filter((alert) => alert.recipientId === user.id && isAlertCurrent(database, alert))
             .map((alert) => ({ ...omit(alert, ['recipientId']), ownerName: database.users.get(alert.ownerId)?.displayName }));
         return createListResponse(request, results);

@@ -1,7 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
+
 import { requireAccess, requireReadAccess } from '../access';
-import { type ApiResponse, createListResponse, createValidationError, parseInput, requireFound } from '../http';
+import { type ApiResponse, createListResponse, createValidationError, HttpError, parseInput, requireFound } from '../http';
 import { type InMemoryDatabase, listOwnedRows, type RecordRow } from '../InMemoryDatabase';
 import { listOrderedGames, serializeGame, serializeGameWithShots, serializeRow } from '../recordReads';
 import { compareStatuses, deleteGame, deleteSeason, deleteShot, mergeGame, mergeSeason, mergeShot } from '../recordWrites';
@@ -17,6 +18,7 @@ interface RecordFields {
 
 interface Resource<Fields extends RecordFields, Row extends RecordRow<Fields>> {
     path: string;
+    parentField?: string;
     schema: z.ZodType<Fields>;
     getTable: (database: InMemoryDatabase) => Map<string, Row>;
     serializeRecord: (row: Row) => unknown;
@@ -25,6 +27,17 @@ interface Resource<Fields extends RecordFields, Row extends RecordRow<Fields>> {
 }
 
 const bodySchema = z.record(z.string(), z.unknown());
+
+/** The CRUD routes report a foreign id as 403, and an absent parent as a field error. */
+function translateRejection(error: unknown, parentField?: string): unknown {
+    if (error instanceof HttpError && error.code === 'id_conflict') {
+        return new HttpError(403, 'no_access', error.message);
+    }
+    if (error instanceof HttpError && error.code.startsWith('parent_') && parentField) {
+        return createValidationError({ [parentField]: [error.message] });
+    }
+    return error;
+}
 
 function createResourceRoutes<Fields extends RecordFields, Row extends RecordRow<Fields>>(resource: Resource<Fields, Row>): Routes {
     function requireOwnRow({ database, user, id }: RouteContext): Row {
@@ -35,7 +48,11 @@ function createResourceRoutes<Fields extends RecordFields, Row extends RecordRow
 
     function saveFields({ database, user }: RouteContext, input: object, status: number): ApiResponse {
         const fields = parseInput(resource.schema, input);
-        resource.saveRecord(database, user.id, fields);
+        try {
+            resource.saveRecord(database, user.id, fields);
+        } catch (error) {
+            throw translateRejection(error, resource.parentField);
+        }
         return { status, body: resource.serializeRecord(requireFound(resource.getTable(database).get(fields.id))) };
     }
 
@@ -54,6 +71,10 @@ function createResourceRoutes<Fields extends RecordFields, Row extends RecordRow
         [`POST ${resource.path}`]: (context) => {
             requireAccess(context.user.role === 'goaltender');
             const body = parseInput(bodySchema, context.request.body);
+            const storedRow = resource.getTable(context.database).get(String(body.id));
+            if (storedRow?.ownerId === context.user.id) {
+                return { status: 200, body: resource.serializeRecord(storedRow) };
+            }
             const now = new Date().toISOString();
             return saveFields(context, { id: context.database.createId(), createdAt: now, ...body, updatedAt: now }, 201);
         },
@@ -105,6 +126,7 @@ export const recordRoutes: Routes = {
     }),
     ...createResourceRoutes({
         path: '/games',
+        parentField: 'seasonId',
         schema: gameSchema,
         getTable: (database) => database.games,
         serializeRecord: serializeGame,
@@ -113,6 +135,7 @@ export const recordRoutes: Routes = {
     }),
     ...createResourceRoutes({
         path: '/shots',
+        parentField: 'gameId',
         schema: shotSchema,
         getTable: (database) => database.shots,
         serializeRecord: serializeRow,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { requireReadAccess } from '../access';
 import { parseInput } from '../http';
 import { idSchema } from '../schemas';

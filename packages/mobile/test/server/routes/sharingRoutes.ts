@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { listReaderIds, notifyReaders, requireAccess } from '../access';
 import { createListResponse, HttpError, parseInput, requireFound } from '../http';
 import { type InMemoryDatabase, listOwnedRows, type ShareLinkRow, type UserRow } from '../InMemoryDatabase';

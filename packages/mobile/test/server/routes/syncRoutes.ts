@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { requireAccess } from '../access';
 import { applyUpload, type Upload, uploadSchema } from '../applyUpload';
 import { HttpError, parseInput } from '../http';
