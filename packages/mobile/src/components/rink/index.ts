@@ -1,0 +1,3 @@
+export { NetDrawing } from './NetDrawing';
+export { RinkDrawing } from './RinkDrawing';
+export { ShotMarker, ShotMarkers } from './ShotMarkers';
