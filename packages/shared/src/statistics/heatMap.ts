@@ -1,8 +1,8 @@
 import { partition, range, sumBy } from 'es-toolkit';
 
 import type { GameWithShots, ShotTotals } from '../domain/types';
-import { hasLocation, type Rectangle, type RinkView } from '../rink/coordinates';
-import { CELL_COUNT, getCellBounds, getCellIndex, isCellInView } from '../rink/grid';
+import { hasLocation, type Point, type Rectangle, type RinkView } from '../rink/coordinates';
+import { CELL_COUNT, getCellBounds, getCellIndex, getCellLabelCenter, isCellInView } from '../rink/grid';
 import { calculateTotalsByKey } from './breakdowns';
 
 /** The number of colours in the heat scale. */
@@ -13,6 +13,7 @@ export type HeatMapMetric = 'shots' | 'goalsAgainst';
 export interface HeatMapCell extends ShotTotals {
     index: number;
     bounds: Rectangle;
+    labelCenter: Point;
     /** The cell's value of the chosen metric. */
     count: number;
     /** An index into the heat scale. */
@@ -41,6 +42,7 @@ export function calculateHeatMap(games: readonly GameWithShots[], metric: HeatMa
             ...totals,
             index: key,
             bounds: getCellBounds(key),
+            labelCenter: getCellLabelCenter(key),
             count: totals[metric],
             level: getHeatLevel(totals[metric], maxCount),
         }));
