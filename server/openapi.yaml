@@ -39,6 +39,257 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /changes:
+    get:
+      operationId: changes_retrieve
+      description: Download an owner's changes after cursor.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: the caller.'
+      tags:
+      - changes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangesResponse'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /games:
+    get:
+      operationId: games_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: the caller.'
+      - in: query
+        name: seasonId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - games
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGameList'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: games_create
+      tags:
+      - games
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GameWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Game'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /games/{id}:
+    get:
+      operationId: games_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - games
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Game'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: games_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - games
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GameWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Game'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: games_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - games
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGameWriteRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Game'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: games_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - games
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health:
     get:
       operationId: health_retrieve
@@ -119,6 +370,450 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /seasons:
+    get:
+      operationId: seasons_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: the caller.'
+      tags:
+      - seasons
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSeasonList'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: seasons_create
+      tags:
+      - seasons
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeasonWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Season'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /seasons/{id}:
+    get:
+      operationId: seasons_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - seasons
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Season'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: seasons_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - seasons
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeasonWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Season'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: seasons_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - seasons
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSeasonWriteRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Season'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: seasons_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - seasons
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shots:
+    get:
+      operationId: shots_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: gameId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shots
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedShotEventList'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: shots_create
+      tags:
+      - shots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShotEventWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShotEvent'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shots/{id}:
+    get:
+      operationId: shots_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shots
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShotEvent'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: shots_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShotEventWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShotEvent'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: shots_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedShotEventWriteRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShotEvent'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: shots_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shots
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync:
+    post:
+      operationId: sync_create
+      description: Upload records and deletions, and download the changes after cursor.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
     ApiError:
@@ -137,6 +832,308 @@ components:
       required:
       - code
       - message
+    ChangesResponse:
+      type: object
+      properties:
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        seasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/Season'
+        games:
+          type: array
+          items:
+            $ref: '#/components/schemas/GameWithShots'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+      required:
+      - cursor
+      - deletions
+      - games
+      - hasMore
+      - seasons
+    Deletion:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/DeletionType'
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - type
+    DeletionType:
+      enum:
+      - season
+      - game
+      type: string
+    DeletionUploadRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/RecordType'
+        id:
+          type: string
+          format: uuid
+        shotIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: 'For a game: the ids of the shots that it had when the user
+            confirmed the deletion.'
+      required:
+      - id
+      - type
+    Game:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        seasonId:
+          type: string
+          format: uuid
+        opponent:
+          type: string
+          maxLength: 40
+        startAt:
+          type: string
+          format: date-time
+        homeAway:
+          $ref: '#/components/schemas/HomeAway'
+        periodLengthMin:
+          type: integer
+          maximum: 30
+          minimum: 1
+        periodCount:
+          $ref: '#/components/schemas/PeriodCount'
+        status:
+          $ref: '#/components/schemas/GameStatus'
+        result:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/GameResult'
+          - $ref: '#/components/schemas/Null'
+        minutesPlayed:
+          type: number
+          format: double
+          maximum: 240
+          minimum: 0
+          nullable: true
+        shots:
+          type: integer
+          readOnly: true
+        saves:
+          type: integer
+          readOnly: true
+        goalsAgainst:
+          type: integer
+          readOnly: true
+      required:
+      - goalsAgainst
+      - homeAway
+      - id
+      - minutesPlayed
+      - opponent
+      - ownerId
+      - periodCount
+      - periodLengthMin
+      - result
+      - saves
+      - seasonId
+      - shots
+      - startAt
+      - status
+      - updatedAt
+    GameResult:
+      enum:
+      - win
+      - loss
+      - tie
+      - otl
+      type: string
+    GameStatus:
+      enum:
+      - scheduled
+      - live
+      - final
+      type: string
+    GameUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        seasonId:
+          type: string
+          format: uuid
+        opponent:
+          type: string
+          minLength: 1
+          maxLength: 40
+        startAt:
+          type: string
+          format: date-time
+        homeAway:
+          $ref: '#/components/schemas/HomeAway'
+        periodLengthMin:
+          type: integer
+          maximum: 30
+          minimum: 1
+        periodCount:
+          $ref: '#/components/schemas/PeriodCount'
+        status:
+          $ref: '#/components/schemas/GameStatus'
+        result:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/GameResult'
+          - $ref: '#/components/schemas/Null'
+        minutesPlayed:
+          type: number
+          format: double
+          maximum: 240
+          minimum: 0
+          nullable: true
+      required:
+      - homeAway
+      - id
+      - opponent
+      - seasonId
+      - startAt
+      - updatedAt
+    GameWithShots:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        seasonId:
+          type: string
+          format: uuid
+        opponent:
+          type: string
+          maxLength: 40
+        startAt:
+          type: string
+          format: date-time
+        homeAway:
+          $ref: '#/components/schemas/HomeAway'
+        periodLengthMin:
+          type: integer
+          maximum: 30
+          minimum: 1
+        periodCount:
+          $ref: '#/components/schemas/PeriodCount'
+        status:
+          $ref: '#/components/schemas/GameStatus'
+        result:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/GameResult'
+          - $ref: '#/components/schemas/Null'
+        minutesPlayed:
+          type: number
+          format: double
+          maximum: 240
+          minimum: 0
+          nullable: true
+        shots:
+          type: integer
+          readOnly: true
+        saves:
+          type: integer
+          readOnly: true
+        goalsAgainst:
+          type: integer
+          readOnly: true
+        shotEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShotEvent'
+      required:
+      - goalsAgainst
+      - homeAway
+      - id
+      - minutesPlayed
+      - opponent
+      - ownerId
+      - periodCount
+      - periodLengthMin
+      - result
+      - saves
+      - seasonId
+      - shotEvents
+      - shots
+      - startAt
+      - status
+      - updatedAt
+    GameWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        seasonId:
+          type: string
+          format: uuid
+        opponent:
+          type: string
+          minLength: 1
+          maxLength: 40
+        startAt:
+          type: string
+          format: date-time
+        homeAway:
+          $ref: '#/components/schemas/HomeAway'
+        periodLengthMin:
+          type: integer
+          maximum: 30
+          minimum: 1
+        periodCount:
+          $ref: '#/components/schemas/PeriodCount'
+        status:
+          $ref: '#/components/schemas/GameStatus'
+        result:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/GameResult'
+          - $ref: '#/components/schemas/Null'
+        minutesPlayed:
+          type: number
+          format: double
+          maximum: 240
+          minimum: 0
+          nullable: true
+      required:
+      - homeAway
+      - opponent
+      - seasonId
+      - startAt
     Health:
       type: object
       properties:
@@ -144,6 +1141,164 @@ components:
           type: string
       required:
       - status
+    HomeAway:
+      enum:
+      - home
+      - away
+      type: string
+    'Null':
+      enum:
+      - null
+    Outcome:
+      enum:
+      - save
+      - goal
+      type: string
+    PaginatedGameList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Game'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedSeasonList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Season'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedShotEventList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShotEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PatchedGameWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        seasonId:
+          type: string
+          format: uuid
+        opponent:
+          type: string
+          minLength: 1
+          maxLength: 40
+        startAt:
+          type: string
+          format: date-time
+        homeAway:
+          $ref: '#/components/schemas/HomeAway'
+        periodLengthMin:
+          type: integer
+          maximum: 30
+          minimum: 1
+        periodCount:
+          $ref: '#/components/schemas/PeriodCount'
+        status:
+          $ref: '#/components/schemas/GameStatus'
+        result:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/GameResult'
+          - $ref: '#/components/schemas/Null'
+        minutesPlayed:
+          type: number
+          format: double
+          maximum: 240
+          minimum: 0
+          nullable: true
+    PatchedSeasonWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+    PatchedShotEventWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        gameId:
+          type: string
+          format: uuid
+        period:
+          $ref: '#/components/schemas/Period'
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        outcome:
+          $ref: '#/components/schemas/Outcome'
+        shotType:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/ShotType'
+          - $ref: '#/components/schemas/Null'
+        deviceId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+    Period:
+      enum:
+      - '1'
+      - '2'
+      - '3'
+      - OT
+      type: string
+    PeriodCount:
+      enum:
+      - 2
+      - 3
+      type: integer
     ProfileRequest:
       type: object
       properties:
@@ -156,6 +1311,45 @@ components:
       required:
       - displayName
       - role
+    RecordType:
+      enum:
+      - season
+      - game
+      - shot
+      type: string
+    Rejection:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/RecordType'
+        id:
+          type: string
+          description: Empty if the id of the item was not printable text.
+        code:
+          $ref: '#/components/schemas/RejectionCode'
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - id
+      - message
+      - type
+    RejectionCode:
+      enum:
+      - validation_failed
+      - id_conflict
+      - parent_deleted
+      - record_deleted
+      - parent_missing
+      - deletion_conflict
+      - limit_exceeded
+      type: string
     ReminderLeadHours:
       enum:
       - 0
@@ -168,6 +1362,91 @@ components:
       - goaltender
       - viewer
       type: string
+    Season:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 40
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - endDate
+      - id
+      - name
+      - ownerId
+      - startDate
+      - updatedAt
+    SeasonUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - endDate
+      - id
+      - name
+      - startDate
+      - updatedAt
+    SeasonWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - endDate
+      - name
+      - startDate
     Session:
       type: object
       properties:
@@ -179,6 +1458,159 @@ components:
       required:
       - accessToken
       - user
+    ShotEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+        gameId:
+          type: string
+          format: uuid
+        period:
+          $ref: '#/components/schemas/Period'
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        outcome:
+          $ref: '#/components/schemas/Outcome'
+        shotType:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/ShotType'
+          - $ref: '#/components/schemas/Null'
+        deviceId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - deviceId
+      - gameId
+      - id
+      - outcome
+      - ownerId
+      - period
+      - shotType
+      - updatedAt
+      - x
+      - y
+    ShotEventUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        gameId:
+          type: string
+          format: uuid
+        period:
+          $ref: '#/components/schemas/Period'
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        outcome:
+          $ref: '#/components/schemas/Outcome'
+        shotType:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/ShotType'
+          - $ref: '#/components/schemas/Null'
+        deviceId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - gameId
+      - id
+      - outcome
+      - period
+      - updatedAt
+      - x
+      - y
+    ShotEventWriteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        gameId:
+          type: string
+          format: uuid
+        period:
+          $ref: '#/components/schemas/Period'
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        outcome:
+          $ref: '#/components/schemas/Outcome'
+        shotType:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/ShotType'
+          - $ref: '#/components/schemas/Null'
+        deviceId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - gameId
+      - outcome
+      - period
+      - x
+      - y
+    ShotType:
+      enum:
+      - wrist
+      - slap
+      - snap
+      - backhand
+      - deflection
+      - rebound
+      - breakaway
+      - penalty_shot
+      type: string
     SignInRequest:
       type: object
       properties:
@@ -194,6 +1626,59 @@ components:
           $ref: '#/components/schemas/ProfileRequest'
       required:
       - deviceSecret
+    SyncRequest:
+      type: object
+      properties:
+        cursor:
+          type: integer
+          minimum: 0
+          default: 0
+        seasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/SeasonUploadRequest'
+        games:
+          type: array
+          items:
+            $ref: '#/components/schemas/GameUploadRequest'
+        shots:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShotEventUploadRequest'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionUploadRequest'
+    SyncResponse:
+      type: object
+      properties:
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        seasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/Season'
+        games:
+          type: array
+          items:
+            $ref: '#/components/schemas/GameWithShots'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+      required:
+      - cursor
+      - deletions
+      - games
+      - hasMore
+      - rejections
+      - seasons
     User:
       type: object
       properties:

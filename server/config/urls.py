@@ -5,6 +5,8 @@ from creasebook.common.views import HealthView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("creasebook.accounts.urls")),
+    path("", include("creasebook.games.urls")),
+    path("", include("creasebook.sync.urls")),
 ]
 
 handler400 = "creasebook.common.views.handle_bad_request"

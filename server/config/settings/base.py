@@ -18,6 +18,8 @@ INSTALLED_APPS = [
     "creasebook.accounts",
     "creasebook.sharing",
     "creasebook.notifications",
+    "creasebook.games",
+    "creasebook.sync",
 ]
 
 MIDDLEWARE = [
@@ -73,6 +75,11 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "GameResult": "creasebook.games.choices.GameResult",
+        "GameStatus": "creasebook.games.choices.GameStatus",
+        "RecordType": "creasebook.games.choices.RecordType",
+        "DeletionType": "creasebook.sync.serializers.DELETION_TYPES",
+        "RejectionCode": "creasebook.games.rejections.RejectionCode",
         "Role": "creasebook.accounts.models.Role",
         "ShareLinkStatus": "creasebook.sharing.models.ShareLinkStatus",
     },

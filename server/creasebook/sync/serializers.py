@@ -1,0 +1,114 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from creasebook.common import fields
+from creasebook.common.errors import LimitExceededError, flatten_field_errors
+from creasebook.games.choices import RecordType
+from creasebook.games.rejections import Rejection, RejectionCode
+from creasebook.games.serializers import (
+    GameSerializer,
+    GameUploadSerializer,
+    OwnerQuerySerializer,
+    SeasonSerializer,
+    SeasonUploadSerializer,
+    ShotEventSerializer,
+    ShotEventUploadSerializer,
+)
+from creasebook.sync.uploads import UploadItem
+
+MAX_ITEMS_PER_REQUEST = 1000
+DELETION_TYPES = [RecordType.SEASON.value, RecordType.GAME.value]
+
+
+class UploadListField(serializers.ListField):
+    """Validates each item alone, so that an invalid item does not fail the request."""
+
+    def run_child_validation(self, data: list[Any]) -> list[UploadItem]:
+        return [self._validate_item(item) for item in data]
+
+    def _validate_item(self, item: Any) -> UploadItem:
+        if not isinstance(item, dict):
+            raise serializers.ValidationError("Each item must be an object.")
+        try:
+            return UploadItem(raw_fields=item, validated_fields=self.child.run_validation(item))
+        except serializers.ValidationError as error:
+            return UploadItem(raw_fields=item, field_errors=flatten_field_errors(error.detail))
+
+
+class DeletionUploadSerializer(serializers.Serializer[Any]):
+    type = fields.ChoiceField(RecordType.choices)
+    id = fields.UUIDField()
+    shotIds = serializers.ListField(
+        child=fields.UUIDField(),
+        source="shot_ids",
+        required=False,
+        help_text="For a game: the ids of the shots that it had when the user confirmed the deletion.",
+    )
+
+
+class SyncSerializer(serializers.Serializer[Any]):
+    cursor = fields.IntegerField(min_value=0, default=0)
+    seasons = UploadListField(child=SeasonUploadSerializer(), default=list)
+    games = UploadListField(child=GameUploadSerializer(), default=list)
+    shots = UploadListField(child=ShotEventUploadSerializer(), default=list)
+    deletions = UploadListField(child=DeletionUploadSerializer(), default=list)
+
+    def to_internal_value(self, data: Any) -> Any:
+        """Refuse an oversized request before any item is validated."""
+        if isinstance(data, dict):
+            item_count = sum(len(items) for items in data.values() if isinstance(items, list))
+            if item_count > MAX_ITEMS_PER_REQUEST:
+                raise LimitExceededError(
+                    f"The request has {item_count} records and deletions; the limit is {MAX_ITEMS_PER_REQUEST}."
+                )
+        return super().to_internal_value(data)
+
+    def validate_deletions(self, deletions: list[UploadItem]) -> list[UploadItem]:
+        """A rejection has a record type, so a deletion without a valid type fails the request."""
+        if any("type" in deletion.field_errors for deletion in deletions):
+            raise serializers.ValidationError(f"The type of each deletion must be one of: {', '.join(RecordType.values)}.")
+        return deletions
+
+
+class ChangesQuerySerializer(OwnerQuerySerializer):
+    cursor = serializers.IntegerField(min_value=0, default=0)
+
+
+class GameWithShotsSerializer(GameSerializer):
+    shotEvents = ShotEventSerializer(source="shot_events", many=True)
+
+
+class DeletionSerializer(serializers.Serializer[Any]):
+    type = fields.ChoiceField(DELETION_TYPES, source="record_type")
+    id = fields.UUIDField(source="record_id")
+
+
+class RejectionSerializer(serializers.Serializer[Any]):
+    type = fields.ChoiceField(RecordType.choices, source="record_type")
+    id = serializers.CharField(source="record_id", help_text="Empty if the id of the item was not printable text.")
+    code = fields.ChoiceField(RejectionCode.choices)
+    message = serializers.CharField(source="code.label")
+
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        # A class attribute named fields would shadow Serializer.fields.
+        messages = serializers.ListField(child=serializers.CharField())
+        return {**super().get_fields(), "fields": serializers.DictField(source="field_errors", child=messages, required=False)}
+
+    def to_representation(self, instance: Rejection) -> dict[str, Any]:
+        representation = super().to_representation(instance)
+        if not instance.field_errors:
+            del representation["fields"]
+        return representation
+
+
+class ChangesResponseSerializer(serializers.Serializer[Any]):
+    cursor = fields.IntegerField()
+    hasMore = fields.BooleanField()
+    seasons = SeasonSerializer(many=True)
+    games = GameWithShotsSerializer(many=True)
+    deletions = DeletionSerializer(many=True)
+
+
+class SyncResponseSerializer(ChangesResponseSerializer):
+    rejections = RejectionSerializer(many=True)

@@ -1,0 +1,29 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from creasebook.accounts.authentication import get_request_user
+from creasebook.common.serializers import validate_body
+from creasebook.sync import serializers
+from creasebook.sync.selectors import get_readable_change_page
+from creasebook.sync.services import sync_records
+from creasebook.sync.uploads import Upload
+
+
+class SyncView(APIView):
+    @extend_schema(request=serializers.SyncSerializer, responses=serializers.SyncResponseSerializer)
+    def post(self, request: Request) -> Response:
+        """Upload records and deletions, and download the changes after cursor."""
+        upload = Upload(**validate_body(request, serializers.SyncSerializer))
+        page, rejections = sync_records(owner=get_request_user(request), upload=upload)
+        return Response({**page, "rejections": serializers.RejectionSerializer(rejections, many=True).data})
+
+
+class ChangesView(APIView):
+    @extend_schema(parameters=[serializers.ChangesQuerySerializer], responses=serializers.ChangesResponseSerializer)
+    def get(self, request: Request) -> Response:
+        """Download an owner's changes after cursor."""
+        query = serializers.ChangesQuerySerializer(data=request.query_params, context={"request": request})
+        query.is_valid(raise_exception=True)
+        return Response(get_readable_change_page(user=get_request_user(request), **query.validated_data))
