@@ -1,5 +1,3 @@
-import type { AxiosInstance } from 'axios';
-
 import type {
     DeviceToken,
     NotificationContent,
@@ -7,6 +5,7 @@ import type {
     NotificationTarget,
     PushService,
     ScheduledReminder,
+    SendRequest,
 } from '../../src/services/push/types';
 
 const TIMER_INTERVAL_MS = 500;
@@ -53,9 +52,9 @@ export class FakePushService implements PushService {
         return { token: 'fake-device-token', platform: 'ios' };
     }
 
-    async register(token: DeviceToken, apiClient: AxiosInstance): Promise<void> {
+    async register(token: DeviceToken, sendRequest: SendRequest): Promise<void> {
         this.recordCall('register', token);
-        await apiClient.post('/devices', token);
+        await sendRequest({ method: 'POST', url: '/devices', data: token });
     }
 
     async scheduleLocal(gameId: string, at: Date, content: NotificationContent): Promise<void> {

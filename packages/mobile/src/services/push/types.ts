@@ -1,4 +1,4 @@
-import type { AxiosInstance } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -24,14 +24,17 @@ export interface DeviceToken {
     platform: 'ios' | 'android';
 }
 
+export type SendRequest = (request: AxiosRequestConfig) => Promise<void>;
+
 export interface PushService {
+    /** Returns `undetermined` while the system would still prompt, which on Android includes after a first denial. */
     getPermission(): Promise<NotificationPermission>;
-    /** Shows the system prompt. After a denial it returns `denied` without prompting. */
+    /** Shows the system prompt, and returns `granted` or `denied`. */
     requestPermission(): Promise<NotificationPermission>;
     openSystemSettings(): Promise<void>;
     getDeviceToken(): Promise<DeviceToken>;
-    /** Stores `token` on the server for the user that `apiClient` authenticates. */
-    register(token: DeviceToken, apiClient: AxiosInstance): Promise<void>;
+    /** Stores `token` on the server for the user that `sendRequest` authenticates. */
+    register(token: DeviceToken, sendRequest: SendRequest): Promise<void>;
     /** Replaces any reminder that is scheduled for `gameId`. `at` must be in the future. */
     scheduleLocal(gameId: string, at: Date, content: NotificationContent): Promise<void>;
     cancelLocal(gameId: string): Promise<void>;
