@@ -7,6 +7,7 @@ export * from './domain/seasons';
 export type * from './domain/types';
 export * from './rink/coordinates';
 export * from './rink/dangerZones';
+export * from './rink/geometry';
 export * from './rink/markings';
 export * from './rink/net';
 export * from './statistics/breakdowns';

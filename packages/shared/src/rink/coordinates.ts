@@ -1,6 +1,7 @@
 import { clamp, round } from 'es-toolkit';
 
 import type { ShotEvent } from '../domain/types';
+import type { Point, Rectangle, Size } from './geometry';
 
 /** Rink dimensions in feet. Y grows toward the goaltender's end boards; the far end mirrors the own end. */
 export const RINK = {
@@ -21,19 +22,6 @@ export interface RinkLocation {
     y: number;
 }
 
-/** A position in a drawing's own units, which are feet for the rink. */
-export interface Point {
-    x: number;
-    y: number;
-}
-
-export interface Size {
-    width: number;
-    height: number;
-}
-
-export type Rectangle = Point & Size;
-
 export type RinkView = 'full' | 'defendingEnd';
 
 /** View boxes in feet, with a margin for the stroke of the boards. The defending end shows four whole heat map rows. */
@@ -41,11 +29,6 @@ export const RINK_VIEW_BOXES: Record<RinkView, Rectangle> = {
     full: { x: -1, y: -1, width: 87, height: 202 },
     defendingEnd: { x: -1, y: 118, width: 87, height: 83 },
 };
-
-/** Formats `viewBox` as the value of the SVG attribute. */
-export function formatViewBox(viewBox: Rectangle): string {
-    return `${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`;
-}
 
 /** Returns false for a shot that was entered from a scoresheet. */
 export function hasLocation<T extends Pick<ShotEvent, 'x' | 'y'>>(shot: T): shot is T & RinkLocation {
@@ -68,9 +51,8 @@ export function isInsideBoards(location: RinkLocation): boolean {
     return Math.hypot(x - nearestX, y - nearestY) <= RINK.cornerRadius;
 }
 
-/** Converts `touch`, in pixels on a drawing of `drawingSize` that shows `view`, to a location. Returns null outside the boards. */
-export function convertTouchToLocation(touch: Point, drawingSize: Size, view: RinkView): RinkLocation | null {
-    const viewBox = RINK_VIEW_BOXES[view];
+/** Converts `touch`, in pixels on a drawing of `drawingSize` that shows `viewBox`, to a location, or null outside the boards. */
+export function convertTouchToLocation(touch: Point, drawingSize: Size, viewBox: Rectangle): RinkLocation | null {
     const location = convertFeetToLocation({
         x: viewBox.x + (touch.x / drawingSize.width) * viewBox.width,
         y: viewBox.y + (touch.y / drawingSize.height) * viewBox.height,

@@ -1,4 +1,5 @@
-import { RINK, RINK_VIEW_BOXES, type Point, type Rectangle, type RinkLocation, type RinkView } from './coordinates';
+import { RINK, RINK_VIEW_BOXES, type RinkLocation, type RinkView } from './coordinates';
+import type { Point, Rectangle } from './geometry';
 
 const ROW_COUNT = 10;
 const COLUMN_COUNT = 6;

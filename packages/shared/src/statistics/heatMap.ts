@@ -1,7 +1,8 @@
 import { partition, range, sumBy } from 'es-toolkit';
 
 import type { GameWithShots, ShotTotals } from '../domain/types';
-import { hasLocation, type Point, type Rectangle, type RinkView } from '../rink/coordinates';
+import { hasLocation, type RinkView } from '../rink/coordinates';
+import type { Point, Rectangle } from '../rink/geometry';
 import { CELL_COUNT, getCellBounds, getCellIndex, getCellLabelCenter, isCellInView } from '../rink/grid';
 import { calculateTotalsByKey } from './breakdowns';
 

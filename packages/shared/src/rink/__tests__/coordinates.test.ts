@@ -1,4 +1,4 @@
-import { convertTouchToLocation, isBeyondFarBlueLine, isInsideBoards, mirrorLocation } from '../coordinates';
+import { convertTouchToLocation, isBeyondFarBlueLine, isInsideBoards, mirrorLocation, RINK_VIEW_BOXES } from '../coordinates';
 
 describe('isInsideBoards', () => {
     it.each([
@@ -21,11 +21,11 @@ describe('convertTouchToLocation', () => {
         ['defendingEnd', { width: 348, height: 332 }, { x: 86, y: 204 }],
         ['defendingEnd', { width: 696, height: 664 }, { x: 172, y: 408 }],
     ] as const)('returns the same location for a face-off dot in the %s view at %j', (view, drawingSize, touch) => {
-        expect(convertTouchToLocation(touch, drawingSize, view)).toEqual({ x: 0.2412, y: 0.845 });
+        expect(convertTouchToLocation(touch, drawingSize, RINK_VIEW_BOXES[view])).toEqual({ x: 0.2412, y: 0.845 });
     });
 
     it('returns null outside a rounded corner', () => {
-        expect(convertTouchToLocation({ x: 4, y: 398 }, { width: 174, height: 404 }, 'full')).toBeNull();
+        expect(convertTouchToLocation({ x: 4, y: 398 }, { width: 174, height: 404 }, RINK_VIEW_BOXES.full)).toBeNull();
     });
 });
 

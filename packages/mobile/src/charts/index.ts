@@ -1,0 +1,4 @@
+export * from './captions';
+export * from './heatMapLabel';
+export * from './totalsTable';
+export * from './trendLayout';

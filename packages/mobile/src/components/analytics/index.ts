@@ -1,0 +1,3 @@
+export * from './GoalsOnNet';
+export * from './HeatMap';
+export * from './PeriodTable';
