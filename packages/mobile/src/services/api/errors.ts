@@ -1,4 +1,4 @@
-export interface ApiErrorBody {
+export interface ApiErrorBody extends Record<string, unknown> {
     code: string;
     fields?: Record<string, string[]>;
 }
@@ -30,6 +30,15 @@ export class ApiError extends Error {
         super(`${route} failed with status ${status} and code ${body.code}`);
         this.code = body.code;
         this.fields = body.fields ?? {};
+    }
+}
+
+/** The user was not signed in, or stopped being signed in before the response arrived. */
+export class SessionEndedError extends Error {
+    override readonly name = 'SessionEndedError';
+
+    constructor(userId: string) {
+        super(`The session of userId=${userId} has ended`);
     }
 }
 

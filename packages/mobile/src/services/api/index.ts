@@ -1,2 +1,3 @@
-export { ApiError, hasErrorCode, OfflineError } from './errors';
+export { describeRequestError } from './describeRequestError';
+export { ApiError, hasErrorCode, OfflineError, SessionEndedError } from './errors';
 export { sendRequest } from './sendRequest';

@@ -1,5 +1,5 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
-import { isPlainObject } from 'es-toolkit';
+import { attempt, isPlainObject } from 'es-toolkit';
 
 import type { NetworkService } from '../types';
 import { ApiError, type ApiErrorBody, OfflineError } from './errors';
@@ -20,7 +20,7 @@ export async function sendRequest<Body = void>(network: NetworkService, request:
 
 /** A captive portal answers any request with status 200 and its login page. */
 function isApiResponse(response: AxiosResponse<unknown>): boolean {
-    if (response.config.responseType === 'arraybuffer') {
+    if (isFileRequest(response.config)) {
         return response.headers['content-type'] === 'application/zip';
     }
     return STATUSES_WITHOUT_BODY.includes(response.status) || isPlainObject(response.data);
@@ -35,10 +35,21 @@ function convertError(error: unknown): unknown {
     if (!response) {
         return new OfflineError(`${formatRoute(error.config)} received no response (${error.code})`);
     }
-    if (!isApiErrorBody(response.data)) {
+    const body = isFileRequest(response.config) ? decodeJson(response.data as ArrayBuffer) : response.data;
+    if (!isApiErrorBody(body)) {
         return createForeignResponseError(response);
     }
-    return new ApiError(formatRoute(response.config), response.status, response.data, parseRetryAfter(response));
+    return new ApiError(formatRoute(response.config), response.status, body, parseRetryAfter(response));
+}
+
+function isFileRequest(request: AxiosRequestConfig): boolean {
+    return request.responseType === 'arraybuffer';
+}
+
+/** Returns null when `bytes` is not JSON. */
+function decodeJson(bytes: ArrayBuffer): unknown {
+    const [, value] = attempt((): unknown => JSON.parse(new TextDecoder().decode(bytes)));
+    return value;
 }
 
 function createForeignResponseError(response: AxiosResponse<unknown>): OfflineError {

@@ -1,7 +1,8 @@
-export { SessionEndedError } from './errors';
+export { SessionEndedError } from '../../services/api';
 export { addSessionListeners } from './listeners';
 export { loadSession } from './persistence';
 export { refreshProfile, updateProfile } from './profile';
+export { recoverAccount, type RecoveryAccount, type RecoveryProof, requestRecoveryCode } from './recovery';
 export { getAccessToken, renewAccessToken, requestApi } from './requests';
 export {
     requireCurrentUserId,
@@ -14,6 +15,7 @@ export {
     selectSignedInUser,
     selectSignedInUsers,
 } from './selectors';
-export { createProfile, discardCredential, signIn, type SignInResult, signInWithSecret, switchProfile } from './signIn';
+export { createProfile, signIn, type SignInResult, signInWithSecret, switchProfile } from './signIn';
+export { deleteServerCredential } from './signOut';
 export { profileEdited, profileReceived, profileSwitched, sessionLoaded, sessionReducer, signedIn, signedOut } from './slice';
 export type { NewProfile, ProfileEdits, SessionStatus, SignOutReason } from './types';

@@ -27,14 +27,21 @@ const userSchema = editableFieldsSchema.extend({
     catchingHand: z.enum(CATCHING_HANDS).default('left'),
 });
 
+const signOutReasonSchema = z.enum(['requested', 'revoked', 'deleted']);
+
 const storedSessionSchema = z.object({
     version: z.literal(FORMAT_VERSION),
     profilesByUserId: z.record(
         z.string(),
-        z.object({ user: userSchema, pendingEdits: editableFieldsSchema.partial(), sessionId: z.string().nullable() })
+        z.object({
+            user: userSchema,
+            pendingEdits: editableFieldsSchema.partial(),
+            sessionId: z.string().nullable(),
+            pendingSignOutReason: signOutReasonSchema.optional(),
+        })
     ),
     currentUserId: z.string().nullable(),
-    lastSignOut: z.object({ reason: z.enum(['requested', 'revoked', 'deleted']), isRecoverable: z.boolean() }).nullable(),
+    lastSignOut: z.object({ reason: signOutReasonSchema, isRecoverable: z.boolean() }).nullable(),
 });
 
 /** Loads the stored profiles without the keychain or the network. Rejects if storage cannot be read. */

@@ -1,13 +1,12 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import { ApiError, sendRequest } from '../../services/api';
+import { ApiError, sendRequest, SessionEndedError } from '../../services/api';
 import { reportError } from '../../services/crashReporting/reportError';
 import type { AppThunk, RootState } from '../types';
 import { findSession } from './api';
 import { createSingleFlight } from './createSingleFlight';
 import { readAccessToken, readDeviceSecret, writeAccessToken } from './credentials';
-import { SessionEndedError } from './errors';
-import { selectSessionId } from './selectors';
+import { selectPendingSignOutReason, selectSessionId } from './selectors';
 import { signedOut } from './slice';
 
 const runRenewal = createSingleFlight<string>();
@@ -31,7 +30,8 @@ function captureSession(getState: () => RootState, userId: string): { sessionId:
  * signed out only if the secret is missing or refused; a network or keychain failure just rejects.
  */
 export function renewAccessToken(userId: string, rejectedToken: string | null): AppThunk<Promise<string>> {
-    return async (dispatch, getState, { crashReporter, network, secureStorage }) => {
+    return async (dispatch, getState, services) => {
+        const { crashReporter, secureStorage } = services;
         const { sessionId, assertActive } = captureSession(getState, userId);
         return runRenewal(sessionId, async () => {
             const storedToken = await readAccessToken(secureStorage, userId);
@@ -39,10 +39,10 @@ export function renewAccessToken(userId: string, rejectedToken: string | null): 
                 return storedToken;
             }
             const deviceSecret = await readDeviceSecret(secureStorage, userId);
-            const session = deviceSecret === null ? null : await findSession(network, deviceSecret);
+            const session = deviceSecret === null ? null : await findSession(services, deviceSecret);
             assertActive();
             if (session === null) {
-                dispatch(signedOut({ userId, reason: 'revoked' }));
+                dispatch(signedOut({ userId, reason: selectPendingSignOutReason(getState(), userId) ?? 'revoked' }));
                 throw new SessionEndedError(userId);
             }
             await writeAccessToken(secureStorage, userId, session.accessToken).catch((error) => reportError(crashReporter, error));

@@ -2,7 +2,7 @@ import type { User } from '@creasebook/shared';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from '../types';
-import type { Profile, ProfileEdits, SessionState, SessionStatus } from './types';
+import type { Profile, ProfileEdits, SessionState, SessionStatus, SignOutReason } from './types';
 
 const applyPendingEdits = weakMapMemoize((profile: Profile): User => ({ ...profile.user, ...profile.pendingEdits }));
 
@@ -56,6 +56,10 @@ export function selectSessionId(state: RootState, userId: string): string | null
 export function selectPendingProfileEdits(state: RootState, userId: string): ProfileEdits | undefined {
     const pendingEdits = state.session.profilesByUserId[userId]?.pendingEdits ?? {};
     return Object.keys(pendingEdits).length > 0 ? pendingEdits : undefined;
+}
+
+export function selectPendingSignOutReason(state: RootState, userId: string): SignOutReason | undefined {
+    return state.session.profilesByUserId[userId]?.pendingSignOutReason;
 }
 
 export function selectLastSignOut(state: RootState): SessionState['lastSignOut'] {

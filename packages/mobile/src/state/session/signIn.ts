@@ -1,7 +1,7 @@
 import type { User } from '@creasebook/shared';
 import { compact } from 'es-toolkit';
 
-import { reportError } from '../../services/crashReporting/reportError';
+import { SessionEndedError } from '../../services/api';
 import type { Services } from '../../services/types';
 import type { AppThunk } from '../types';
 import { createSession, findSession } from './api';
@@ -10,10 +10,8 @@ import {
     getOrCreateUnassignedSecret,
     readCredentialUserIds,
     readDeviceSecret,
-    removeCredential,
     writeCredential,
 } from './credentials';
-import { SessionEndedError } from './errors';
 import { selectLastSignOut, selectSignedInUser, selectSignedInUsers } from './selectors';
 import { profilesDiscovered, profileSwitched, signedIn, signedOut } from './slice';
 import type { NewProfile, SessionResponse } from './types';
@@ -32,12 +30,12 @@ export function activateSession({ user, deviceSecret, accessToken }: DeviceSessi
 }
 
 /** Returns null when the keychain has no secret for `userId`, or the server refuses it. */
-async function findStoredSession({ network, secureStorage }: Services, userId: string): Promise<DeviceSession | null> {
-    const deviceSecret = await readDeviceSecret(secureStorage, userId);
+async function findStoredSession(services: Services, userId: string): Promise<DeviceSession | null> {
+    const deviceSecret = await readDeviceSecret(services.secureStorage, userId);
     if (deviceSecret === null) {
         return null;
     }
-    const session = await findSession(network, deviceSecret);
+    const session = await findSession(services, deviceSecret);
     return session && { ...session, deviceSecret };
 }
 
@@ -60,7 +58,7 @@ export function signIn(): AppThunk<Promise<SignInResult>> {
         }
 
         const deviceSecret = await getOrCreateUnassignedSecret(services);
-        const session = await findSession(services.network, deviceSecret);
+        const session = await findSession(services, deviceSecret);
         if (session === null) {
             return selectLastSignOut(getState())?.isRecoverable ? 'recoverAccount' : 'createProfile';
         }
@@ -71,14 +69,14 @@ export function signIn(): AppThunk<Promise<SignInResult>> {
 
 /** Signs in with a known `deviceSecret`. With `profile`, an unknown secret creates the account. */
 export function signInWithSecret(deviceSecret: string, profile?: NewProfile): AppThunk<Promise<User>> {
-    return async (dispatch, _getState, { network }) =>
-        dispatch(activateSession({ ...(await createSession(network, deviceSecret, profile)), deviceSecret }));
+    return async (dispatch, _getState, services) =>
+        dispatch(activateSession({ ...(await createSession(services, deviceSecret, profile)), deviceSecret }));
 }
 
 export function createProfile(profile: NewProfile): AppThunk<Promise<User>> {
     return async (dispatch, _getState, services) => {
         const deviceSecret = await getOrCreateUnassignedSecret(services);
-        const session = await createSession(services.network, deviceSecret, profile);
+        const session = await createSession(services, deviceSecret, profile);
         if (session.user.role === profile.role && session.user.displayName === profile.displayName) {
             return dispatch(activateSession({ ...session, deviceSecret }));
         }
@@ -101,10 +99,4 @@ export function switchProfile(userId: string): AppThunk<Promise<void>> {
         }
         await dispatch(activateSession(session));
     };
-}
-
-/** Removes a credential that the server has already deleted. A leftover one is harmless, so a failure is only reported. */
-export function discardCredential(userId: string): AppThunk<Promise<void>> {
-    return (_dispatch, _getState, { crashReporter, secureStorage }) =>
-        removeCredential(secureStorage, userId).catch((error) => reportError(crashReporter, error));
 }

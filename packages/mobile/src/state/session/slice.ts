@@ -22,6 +22,12 @@ const sessionSlice = createSlice({
                 state.lastSignOut = null;
             },
         },
+        signOutStarted(state, action: PayloadAction<{ userId: string; reason: SignOutReason }>) {
+            const profile = state.profilesByUserId[action.payload.userId];
+            if (profile) {
+                profile.pendingSignOutReason = action.payload.reason;
+            }
+        },
         signedOut(state, action: PayloadAction<{ userId: string; reason: SignOutReason }>) {
             const { userId, reason } = action.payload;
             const profile = state.profilesByUserId[userId];
@@ -60,6 +66,7 @@ const sessionSlice = createSlice({
             const profile = state.profilesByUserId[user.id];
             if (profile) {
                 Object.assign(profile.user, user);
+                delete profile.pendingSignOutReason;
                 if (uploadedEdits) {
                     profile.pendingEdits = omitBy(profile.pendingEdits, (value, field) => value === uploadedEdits[field]);
                 }
@@ -69,5 +76,13 @@ const sessionSlice = createSlice({
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { profileEdited, profileReceived, profilesDiscovered, profileSwitched, sessionLoaded, signedIn, signedOut } =
-    sessionSlice.actions;
+export const {
+    profileEdited,
+    profileReceived,
+    profilesDiscovered,
+    profileSwitched,
+    sessionLoaded,
+    signedIn,
+    signedOut,
+    signOutStarted,
+} = sessionSlice.actions;

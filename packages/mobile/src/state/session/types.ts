@@ -18,6 +18,8 @@ export interface Profile {
     pendingEdits: ProfileEdits;
     /** Identifies one sign-in, so that a response that outlives it is ignored. Null while signed out. */
     sessionId: string | null;
+    /** Set while the outcome of a request that deletes the credential is unknown. It explains a later refusal of the secret. */
+    pendingSignOutReason?: SignOutReason;
 }
 
 export interface SessionState {

@@ -1,0 +1,49 @@
+import type { User } from '@creasebook/shared';
+
+import { hasErrorCode, sendRequest } from '../../services/api';
+import type { AppThunk } from '../types';
+import { createUnassignedSecret, getOrCreateUnassignedSecret } from './credentials';
+import { activateSession } from './signIn';
+import type { SessionResponse } from './types';
+
+export type RecoveryAccount = Pick<User, 'id' | 'displayName' | 'role'>;
+
+export interface RecoveryProof {
+    email: string;
+    code: string;
+    /** Selects one account when several share `email`. */
+    userId?: string;
+}
+
+type RecoveryResult = { status: 'signedIn'; user: User } | { status: 'choiceRequired'; accounts: RecoveryAccount[] };
+
+export function requestRecoveryCode(email: string): AppThunk<Promise<void>> {
+    return (_dispatch, _getState, { network }) => sendRequest(network, { method: 'POST', url: '/auth/recovery', data: { email } });
+}
+
+/** Assigns this device's unassigned secret to the account that `proof` identifies, and signs in. */
+export function recoverAccount(proof: RecoveryProof): AppThunk<Promise<RecoveryResult>> {
+    return async (dispatch, _getState, services) => {
+        const verifyWithSecret = async (deviceSecret: string): Promise<RecoveryResult> => {
+            const session = await sendRequest<SessionResponse>(services.network, {
+                method: 'POST',
+                url: '/auth/recovery/verify',
+                data: { ...proof, deviceSecret, deviceName: services.deviceName },
+            });
+            return { status: 'signedIn', user: await dispatch(activateSession({ ...session, deviceSecret })) };
+        };
+
+        try {
+            return await verifyWithSecret(await getOrCreateUnassignedSecret(services));
+        } catch (error) {
+            if (hasErrorCode(error, 'account_choice_required')) {
+                return { status: 'choiceRequired', accounts: error.body.accounts as RecoveryAccount[] };
+            }
+            // An earlier request, whose response was lost, assigned the secret to a different account.
+            if (hasErrorCode(error, 'device_secret_in_use')) {
+                return verifyWithSecret(await createUnassignedSecret(services));
+            }
+            throw error;
+        }
+    };
+}
