@@ -1,0 +1,25 @@
+import { type Game, type GameFormat, isShutout, type ShotTotals } from '@creasebook/shared';
+import moment from 'moment';
+
+import { formatDate, formatMonthDay } from '../../formatting';
+
+/** "Jan 9", or "Jan 9, 2025" for a date that is at least a year from now. */
+export function formatGameDate(startAt: string): string {
+    return moment().diff(startAt, 'years') === 0 ? formatMonthDay(startAt) : formatDate(startAt);
+}
+
+/** "24 of 28" or "No shots" */
+export function formatSaveCount({ saves, shots }: ShotTotals): string {
+    return shots === 0 ? 'No shots' : `${saves} of ${shots}`;
+}
+
+/** "3 × 15 min" */
+export function formatGameFormat({ periodCount, periodLengthMin }: GameFormat): string {
+    return `${periodCount} × ${periodLengthMin} min`;
+}
+
+/** "Jan 9 · 27 of 27 · Shutout" */
+export function describeFinalGame(game: Game): string {
+    const description = `${formatGameDate(game.startAt)} · ${formatSaveCount(game)}`;
+    return isShutout(game) ? `${description} · Shutout` : description;
+}
