@@ -1,7 +1,7 @@
 from typing import Any, cast
-from uuid import UUID
 
-from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
+from drf_spectacular.extensions import OpenApiAuthenticationExtension
+from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
@@ -9,32 +9,9 @@ from rest_framework_simplejwt.exceptions import InvalidToken
 from rest_framework_simplejwt.tokens import AccessToken, Token
 
 from creasebook.accounts.models import DeviceCredential, User
+from creasebook.accounts.selectors import get_credential
 
 CREDENTIAL_ID_CLAIM = "credential_id"
-
-
-class CredentialAuthentication(JWTAuthentication):
-    """Accepts an access token only while the DeviceCredential that it names exists."""
-
-    def get_raw_token(self, header: bytes) -> bytes | None:
-        scheme, _, raw_token = header.partition(b" ")
-        return raw_token if scheme.lower() == b"bearer" else None
-
-    def get_validated_token(self, raw_token: bytes) -> Token:
-        try:
-            return super().get_validated_token(raw_token)
-        except InvalidToken as error:
-            raise AuthenticationFailed("The access token is invalid or has expired.") from error
-
-    def get_user(self, validated_token: Token) -> Any:
-        try:
-            return User.objects.get(credentials__id=validated_token[CREDENTIAL_ID_CLAIM])
-        except User.DoesNotExist as error:
-            raise AuthenticationFailed("The access token's device credential no longer exists.") from error
-
-
-class CredentialAuthenticationScheme(SimpleJWTScheme):
-    target_class = "creasebook.accounts.authentication.CredentialAuthentication"
 
 
 def create_access_token(credential: DeviceCredential) -> str:
@@ -43,9 +20,40 @@ def create_access_token(credential: DeviceCredential) -> str:
     return str(token)
 
 
+def authenticate_access_token(access_token: str) -> tuple[DeviceCredential, Token]:
+    """Return the credential that `access_token` names and the decoded token, or raise AuthenticationFailed."""
+    try:
+        token = JWTAuthentication().get_validated_token(access_token.encode())
+    except InvalidToken as error:
+        raise AuthenticationFailed("The access token is invalid or has expired.") from error
+    return get_credential(token[CREDENTIAL_ID_CLAIM]), token
+
+
+class CredentialAuthentication(BaseAuthentication):
+    """Accepts a bearer token only while the DeviceCredential that it names exists."""
+
+    def authenticate(self, request: Request) -> tuple[User, DeviceCredential] | None:
+        scheme, _, access_token = request.headers.get("Authorization", "").partition(" ")
+        if scheme.lower() != "bearer":
+            return None
+        credential, _token = authenticate_access_token(access_token)
+        return credential.user, credential
+
+    def authenticate_header(self, request: Request) -> str:
+        return "Bearer"
+
+
+class CredentialAuthenticationScheme(OpenApiAuthenticationExtension):
+    target_class = CredentialAuthentication
+    name = "accessToken"
+
+    def get_security_definition(self, auto_schema: Any) -> dict[str, str]:
+        return {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
+
+
+def get_request_credential(request: Request) -> DeviceCredential:
+    return cast(DeviceCredential, request.auth)
+
+
 def get_request_user(request: Request) -> User:
     return cast(User, request.user)
-
-
-def get_request_credential_id(request: Request) -> UUID:
-    return UUID(cast(Token, request.auth)[CREDENTIAL_ID_CLAIM])

@@ -9,6 +9,7 @@ from creasebook.common.clock import get_current_time
 DISPLAY_NAME_MAX_LENGTH = 40
 DEVICE_NAME_MAX_LENGTH = 60
 REMINDER_LEAD_HOURS = [0, 1, 3, 24]
+EMAIL_CODE_LIFETIME_MINUTES = 15
 
 
 class Role(models.TextChoices):
@@ -54,3 +55,33 @@ class DeviceCredential(models.Model):
 
     def __str__(self) -> str:
         return f"DeviceCredential {self.id}"
+
+
+class EmailCodePurpose(models.TextChoices):
+    NEW_EMAIL = "new_email"
+    CURRENT_EMAIL = "current_email"
+    RECOVERY = "recovery"
+
+
+class EmailCode(models.Model):
+    purpose = models.CharField(choices=EmailCodePurpose.choices)
+    email = models.EmailField(db_index=True)
+    # Null for a recovery code, which is valid for any one account with that address.
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="email_codes", null=True)
+    code_hash = models.CharField(max_length=64)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+    # Only this credential may present the code again, as it does after a lost response.
+    consumed_by = models.ForeignKey(DeviceCredential, on_delete=models.CASCADE, related_name="+", null=True)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="email_code_purpose_matches_user",
+                condition=Q(purpose=EmailCodePurpose.RECOVERY, user__isnull=True)
+                | Q(purpose__in=[EmailCodePurpose.NEW_EMAIL, EmailCodePurpose.CURRENT_EMAIL], user__isnull=False),
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"EmailCode {self.pk}"

@@ -3,7 +3,8 @@ from typing import Any
 from django.core.validators import RegexValidator
 from rest_framework import serializers
 
-from creasebook.accounts.authentication import create_access_token
+from creasebook.accounts.authentication import create_access_token, get_request_credential
+from creasebook.accounts.fields import EmailAddressField, EmailCodeField
 from creasebook.accounts.models import (
     DEVICE_NAME_MAX_LENGTH,
     DISPLAY_NAME_MAX_LENGTH,
@@ -12,7 +13,8 @@ from creasebook.accounts.models import (
     Role,
     User,
 )
-from creasebook.common.fields import BooleanField, ChoiceField, DateTimeField, TextField
+from creasebook.common.fields import BooleanField, ChoiceField, DateTimeField, TextField, UUIDField
+from creasebook.common.serializers import ApiErrorSerializer
 
 
 class UserSerializer(serializers.Serializer[User]):
@@ -58,3 +60,40 @@ class SessionSerializer(serializers.Serializer[DeviceCredential]):
 
     def get_access_token(self, credential: DeviceCredential) -> str:
         return create_access_token(credential)
+
+
+class DeviceCredentialSerializer(serializers.Serializer[DeviceCredential]):
+    id = serializers.UUIDField()
+    deviceName = serializers.SerializerMethodField("get_device_name")
+    createdAt = DateTimeField(source="created_at")
+    lastUsedAt = DateTimeField(source="last_used_at", help_text="When the phone last requested an access token.")
+    isCurrent = serializers.SerializerMethodField("get_is_current")
+
+    def get_device_name(self, credential: DeviceCredential) -> str | None:
+        return credential.device_name or None
+
+    def get_is_current(self, credential: DeviceCredential) -> bool:
+        return credential == get_request_credential(self.context["request"])
+
+
+class EmailSerializer(serializers.Serializer[Any]):
+    email = EmailAddressField()
+
+
+class EmailVerificationSerializer(serializers.Serializer[Any]):
+    code = EmailCodeField()
+    currentEmailCode = EmailCodeField(source="current_email_code", required=False)
+
+
+class RecoveryVerificationSerializer(DeviceSerializer):
+    email = EmailAddressField()
+    code = EmailCodeField()
+    userId = UUIDField(source="user_id", required=False)
+
+
+class RecoverableAccountSerializer(ProfileSerializer):
+    id = serializers.UUIDField()
+
+
+class RecoveryConflictSerializer(ApiErrorSerializer):
+    accounts = RecoverableAccountSerializer(many=True, required=False, help_text="Present with account_choice_required.")

@@ -1,5 +1,6 @@
 """Serializer fields that, unlike DRF's, accept only their own JSON type."""
 
+import re
 from datetime import UTC, date, datetime
 from typing import Any
 from uuid import UUID
@@ -30,6 +31,14 @@ class TextField(serializers.CharField):
         if data is not serializers.empty and data is not None:
             _require_type(data, (str,), "a string")
         return super().run_validation(data)
+
+
+class CodeField(TextField):
+    """A code as people type or paste it: letter case, spaces and hyphens are ignored."""
+
+    def to_internal_value(self, data: str) -> str:
+        # U+2010 to U+2015 are the dashes that messaging apps substitute for a hyphen.
+        return re.sub(r"[\s\-\u2010-\u2015]", "", data).upper()
 
 
 class BooleanField(serializers.BooleanField):

@@ -1,6 +1,8 @@
 """Sliding-window rate limits, counted atomically in PostgreSQL. DRF's cache throttles let parallel requests through."""
 
 import ipaddress
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 from django.conf import settings
 from django.db import transaction
@@ -37,6 +39,26 @@ class RateLimit:
     def consume_capacity(self) -> None:
         self.require_capacity()
         self.record_event()
+
+
+@contextmanager
+def limit_failures(limits: list[RateLimit], *error_types: type[Exception]) -> Iterator[None]:
+    """Run the block in a transaction if all `limits` have capacity.
+
+    An error of `error_types` counts against each limit, and is raised again after the transaction has committed.
+    """
+    failure = None
+    with transaction.atomic(durable=True):
+        for limit in limits:
+            limit.require_capacity()
+        try:
+            yield
+        except error_types as error:
+            failure = error
+            for limit in limits:
+                limit.record_event()
+    if failure:
+        raise failure
 
 
 def get_client_ip(request: Request) -> str:

@@ -5,7 +5,7 @@ from rest_framework.test import APIClient
 
 from creasebook.accounts.authentication import create_access_token
 from creasebook.accounts.models import DeviceCredential, Role, User
-from creasebook.accounts.services import hash_device_secret
+from creasebook.accounts.services.sessions import hash_device_secret
 
 
 class UserFactory(factory.django.DjangoModelFactory):

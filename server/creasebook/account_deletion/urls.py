@@ -1,0 +1,5 @@
+from django.urls import path
+
+from creasebook.account_deletion.views import AccountView
+
+urlpatterns = [path("me", AccountView.as_view())]
