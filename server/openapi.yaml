@@ -3,6 +3,101 @@ info:
   title: Creasebook API
   version: 1.0.0
 paths:
+  /alerts:
+    get:
+      operationId: alerts_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - alerts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlertList'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/recovery:
+    post:
+      operationId: auth_recovery_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/recovery/verify:
+    post:
+      operationId: auth_recovery_verify_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecoveryVerificationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecoveryConflict'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/session:
     post:
       operationId: auth_session_create
@@ -39,6 +134,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: auth_session_destroy
+      tags:
+      - auth
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /changes:
     get:
       operationId: changes_retrieve
@@ -59,7 +175,7 @@ paths:
       tags:
       - changes
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -67,6 +183,34 @@ paths:
               schema:
                 $ref: '#/components/schemas/ChangesResponse'
           description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /devices:
+    post:
+      operationId: devices_create
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Client error
           content:
@@ -103,7 +247,7 @@ paths:
       tags:
       - games
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -134,7 +278,7 @@ paths:
               $ref: '#/components/schemas/GameWriteRequest'
         required: true
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '201':
           content:
@@ -167,7 +311,7 @@ paths:
       tags:
       - games
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -205,7 +349,7 @@ paths:
               $ref: '#/components/schemas/GameWriteRequest'
         required: true
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -242,7 +386,7 @@ paths:
             schema:
               $ref: '#/components/schemas/PatchedGameWriteRequest'
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -274,7 +418,7 @@ paths:
       tags:
       - games
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '204':
           description: No response body
@@ -320,7 +464,7 @@ paths:
       tags:
       - me
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -350,7 +494,150 @@ paths:
             schema:
               $ref: '#/components/schemas/UserUpdateRequest'
       security:
-      - jwtAuth: []
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: me_destroy
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/credentials:
+    get:
+      operationId: me_credentials_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceCredentialList'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/credentials/{id}:
+    delete:
+      operationId: me_credentials_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/email:
+    post:
+      operationId: me_email_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/email/verify:
+    post:
+      operationId: me_email_verify_create
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailVerificationRequest'
+        required: true
+      security:
+      - accessToken: []
       responses:
         '200':
           content:
@@ -389,7 +676,7 @@ paths:
       tags:
       - seasons
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -420,7 +707,7 @@ paths:
               $ref: '#/components/schemas/SeasonWriteRequest'
         required: true
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '201':
           content:
@@ -453,7 +740,7 @@ paths:
       tags:
       - seasons
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -491,7 +778,7 @@ paths:
               $ref: '#/components/schemas/SeasonWriteRequest'
         required: true
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -528,7 +815,7 @@ paths:
             schema:
               $ref: '#/components/schemas/PatchedSeasonWriteRequest'
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -560,10 +847,135 @@ paths:
       tags:
       - seasons
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '204':
           description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shares:
+    get:
+      operationId: shares_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - shares
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedShareLinkList'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: shares_create
+      tags:
+      - shares
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shares/{id}:
+    delete:
+      operationId: shares_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shares
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shares/redeem:
+    post:
+      operationId: shares_redeem_create
+      tags:
+      - shares
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedemptionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
         4XX:
           description: Client error
           content:
@@ -595,7 +1007,7 @@ paths:
       tags:
       - shots
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -626,7 +1038,7 @@ paths:
               $ref: '#/components/schemas/ShotEventWriteRequest'
         required: true
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '201':
           content:
@@ -659,7 +1071,7 @@ paths:
       tags:
       - shots
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -697,7 +1109,7 @@ paths:
               $ref: '#/components/schemas/ShotEventWriteRequest'
         required: true
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -734,7 +1146,7 @@ paths:
             schema:
               $ref: '#/components/schemas/PatchedShotEventWriteRequest'
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -766,7 +1178,7 @@ paths:
       tags:
       - shots
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '204':
           description: No response body
@@ -794,7 +1206,7 @@ paths:
             schema:
               $ref: '#/components/schemas/SyncRequest'
       security:
-      - jwtAuth: []
+      - accessToken: []
       responses:
         '200':
           content:
@@ -816,6 +1228,32 @@ paths:
                 $ref: '#/components/schemas/ApiError'
 components:
   schemas:
+    Alert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        badgeKey:
+          type: string
+        gameId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - badgeKey
+      - createdAt
+      - gameId
+      - id
+      - ownerId
+      - ownerName
     ApiError:
       type: object
       properties:
@@ -891,6 +1329,70 @@ components:
       required:
       - id
       - type
+    DeviceCredential:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+          nullable: true
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          description: When the phone last requested an access token.
+        isCurrent:
+          type: boolean
+          readOnly: true
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - lastUsedAt
+    DeviceTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 512
+        platform:
+          type: string
+          minLength: 1
+          description: The phone's operating system, such as ios or android.
+          maxLength: 20
+      required:
+      - platform
+      - token
+    EmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    EmailVerificationRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        currentEmailCode:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
     Game:
       type: object
       properties:
@@ -1146,6 +1648,13 @@ components:
       - home
       - away
       type: string
+    InviteRequest:
+      type: object
+      properties:
+        relation:
+          $ref: '#/components/schemas/Relation'
+      required:
+      - relation
     'Null':
       enum:
       - null
@@ -1154,6 +1663,34 @@ components:
       - save
       - goal
       type: string
+    PaginatedAlertList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedDeviceCredentialList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceCredential'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedGameList:
       type: object
       required:
@@ -1178,6 +1715,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Season'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedShareLinkList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareLink'
         next:
           type: string
           format: uri
@@ -1317,6 +1868,78 @@ components:
       - game
       - shot
       type: string
+    RecoverableAccount:
+      type: object
+      properties:
+        displayName:
+          type: string
+          maxLength: 40
+        role:
+          $ref: '#/components/schemas/Role'
+        id:
+          type: string
+          format: uuid
+      required:
+      - displayName
+      - id
+      - role
+    RecoveryConflict:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecoverableAccount'
+          description: Present with account_choice_required.
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+    RecoveryVerificationRequest:
+      type: object
+      properties:
+        deviceSecret:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-fA-F]{64}$
+        deviceName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        userId:
+          type: string
+          format: uuid
+      required:
+      - code
+      - deviceSecret
+      - email
+    RedemptionRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+      required:
+      - code
     Rejection:
       type: object
       properties:
@@ -1349,6 +1972,12 @@ components:
       - parent_missing
       - deletion_conflict
       - limit_exceeded
+      type: string
+    Relation:
+      enum:
+      - parent
+      - coach
+      - trainer
       type: string
     ReminderLeadHours:
       enum:
@@ -1458,6 +2087,49 @@ components:
       required:
       - accessToken
       - user
+    ShareLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        viewerId:
+          type: string
+          format: uuid
+          nullable: true
+        viewerName:
+          type: string
+          nullable: true
+        relation:
+          $ref: '#/components/schemas/Relation'
+        code:
+          type: string
+        status:
+          $ref: '#/components/schemas/ShareLinkStatus'
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expiresAt
+      - id
+      - ownerId
+      - ownerName
+      - relation
+      - status
+      - viewerId
+      - viewerName
+    ShareLinkStatus:
+      enum:
+      - pending
+      - active
+      - revoked
+      type: string
     ShotEvent:
       type: object
       properties:
@@ -1725,7 +2397,7 @@ components:
         achievementAlerts:
           type: boolean
   securitySchemes:
-    jwtAuth:
+    accessToken:
       type: http
       scheme: bearer
       bearerFormat: JWT

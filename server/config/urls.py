@@ -5,6 +5,9 @@ from creasebook.common.views import HealthView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("creasebook.accounts.urls")),
+    path("", include("creasebook.account_deletion.urls")),
+    path("", include("creasebook.sharing.urls")),
+    path("", include("creasebook.notifications.urls")),
     path("", include("creasebook.games.urls")),
     path("", include("creasebook.sync.urls")),
 ]

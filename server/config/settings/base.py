@@ -3,6 +3,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from celery.schedules import crontab
 
 env = environ.Env()
 
@@ -113,7 +114,13 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_timeout": 2, "socket_connect_timeout"
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+
+CLEANUP_TASK_NAMES = [
+    "creasebook.common.tasks.delete_expired_rate_limit_events",
+    "creasebook.accounts.tasks.delete_expired_email_codes",
+    "creasebook.notifications.tasks.delete_obsolete_alerts",
+]
+CELERY_BEAT_SCHEDULE = {task_name: {"task": task_name, "schedule": crontab(minute=0)} for task_name in CLEANUP_TASK_NAMES}
 
 # Mail
 

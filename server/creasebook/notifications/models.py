@@ -1,18 +1,13 @@
 import uuid
 
 from django.db import models
-from django.db.models import Q
 
 from creasebook.accounts.models import DeviceCredential, User
 from creasebook.common.clock import get_current_time
 from creasebook.sharing.models import ShareLink
 
 PUSH_TOKEN_MAX_LENGTH = 512
-
-
-class DevicePlatform(models.TextChoices):
-    IOS = "ios"
-    ANDROID = "android"
+PLATFORM_MAX_LENGTH = 20
 
 
 class DeviceToken(models.Model):
@@ -21,11 +16,8 @@ class DeviceToken(models.Model):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="device_tokens")
     credential = models.OneToOneField(DeviceCredential, on_delete=models.CASCADE, related_name="device_token")
     token = models.CharField(max_length=PUSH_TOKEN_MAX_LENGTH)
-    platform = models.CharField(choices=DevicePlatform.choices)
+    platform = models.CharField(max_length=PLATFORM_MAX_LENGTH)
     updated_at = models.DateTimeField()
-
-    class Meta:
-        constraints = [models.CheckConstraint(name="device_token_platform_valid", condition=Q(platform__in=DevicePlatform.values))]
 
     def __str__(self) -> str:
         return f"DeviceToken {self.pk}"

@@ -1,8 +1,12 @@
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from creasebook.accounts.models import User
-from creasebook.notifications.models import Alert
+from django.db import transaction
+
+from creasebook.accounts.models import DeviceCredential, User
+from creasebook.accounts.selectors import lock_credential_user
+from creasebook.common.clock import get_current_time
+from creasebook.notifications.models import Alert, DeviceToken
 from creasebook.sharing.selectors import get_active_links
 
 
@@ -27,3 +31,12 @@ def create_badge_alerts(*, owner: User, game_ids_by_badge_key: Mapping[str, UUID
 
 def withdraw_badge_alerts(*, owner: User, badge_keys: Collection[str]) -> None:
     Alert.objects.filter(owner=owner, badge_key__in=badge_keys).update(is_withdrawn=True)
+
+
+@transaction.atomic
+def register_device_token(*, credential: DeviceCredential, token: str, platform: str) -> None:
+    """Store `token` as the push token of the phone that holds `credential`, replacing that phone's earlier token."""
+    user = lock_credential_user(credential)
+    DeviceToken.objects.update_or_create(
+        user=user, credential=credential, defaults={"token": token, "platform": platform, "updated_at": get_current_time()}
+    )

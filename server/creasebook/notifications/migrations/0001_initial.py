@@ -11,12 +11,33 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("accounts", "0001_initial"),
+        ("accounts", "0002_emailcode"),
         ("sharing", "0001_initial"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
     operations = [
+        migrations.CreateModel(
+            name="DeviceToken",
+            fields=[
+                ("id", models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name="ID")),
+                ("token", models.CharField(max_length=512)),
+                ("platform", models.CharField(max_length=20)),
+                ("updated_at", models.DateTimeField()),
+                (
+                    "credential",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE, related_name="device_token", to="accounts.devicecredential"
+                    ),
+                ),
+                (
+                    "user",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE, related_name="device_tokens", to=settings.AUTH_USER_MODEL
+                    ),
+                ),
+            ],
+        ),
         migrations.CreateModel(
             name="Alert",
             fields=[
@@ -45,34 +66,6 @@ class Migration(migrations.Migration):
             options={
                 "constraints": [
                     models.UniqueConstraint(fields=("recipient", "owner", "badge_key", "game_id"), name="alert_once_per_game")
-                ],
-            },
-        ),
-        migrations.CreateModel(
-            name="DeviceToken",
-            fields=[
-                ("id", models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name="ID")),
-                ("token", models.CharField(max_length=512)),
-                ("platform", models.CharField(choices=[("ios", "Ios"), ("android", "Android")])),
-                ("updated_at", models.DateTimeField()),
-                (
-                    "credential",
-                    models.OneToOneField(
-                        on_delete=django.db.models.deletion.CASCADE, related_name="device_token", to="accounts.devicecredential"
-                    ),
-                ),
-                (
-                    "user",
-                    models.ForeignKey(
-                        on_delete=django.db.models.deletion.CASCADE, related_name="device_tokens", to=settings.AUTH_USER_MODEL
-                    ),
-                ),
-            ],
-            options={
-                "constraints": [
-                    models.CheckConstraint(
-                        condition=models.Q(("platform__in", ["ios", "android"])), name="device_token_platform_valid"
-                    )
                 ],
             },
         ),
