@@ -1,0 +1,30 @@
+export { countGameChanges } from './entries';
+export { createGame, deleteGame, endGame, startGame, updateGame } from './gameThunks';
+export { RECORD_LIMITS, RecordLimitError } from './limits';
+export { createSeason, deleteSeason, updateSeason } from './seasonThunks';
+export {
+    selectCache,
+    selectCachedOwnerIds,
+    selectCurrentUserCache,
+    selectDeviceId,
+    selectFinalGames,
+    selectGame,
+    selectGames,
+    selectOwnerIdOfGame,
+    selectPendingCount,
+    selectProfileFinalGames,
+    selectProfileGames,
+    selectSeason,
+    selectSeasons,
+} from './selectors';
+export { deleteShots, recordShot, recordShots, undoLastShot, updateShots } from './shotThunks';
+export {
+    cursorInvalidated,
+    deviceIdCreated,
+    isLocalChange,
+    ownerCacheRemoved,
+    pageReceived,
+    recordsLoaded,
+    recordsReducer,
+} from './slice';
+export type { ChangePage, GameEnding, GameFields, RecordType, SeasonFields, ShotFields, UploadBatch } from './types';

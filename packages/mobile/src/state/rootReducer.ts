@@ -1,0 +1,15 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { persistenceReducer } from './persistence';
+import { recordsReducer } from './records';
+import { sessionReducer } from './session';
+import { startupReducer } from './startup';
+import { syncReducer } from './sync';
+
+export const rootReducer = combineReducers({
+    persistence: persistenceReducer,
+    records: recordsReducer,
+    session: sessionReducer,
+    startup: startupReducer,
+    sync: syncReducer,
+});

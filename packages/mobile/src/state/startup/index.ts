@@ -1,0 +1,3 @@
+export { selectStartupStatus } from './selectors';
+export { startupReducer } from './slice';
+export { startApp } from './startApp';

@@ -1,0 +1,10 @@
+import type { Store, ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
+
+import type { rootReducer } from './rootReducer';
+import type { Services } from '../services/types';
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppStartListening = TypedStartListening<RootState, AppDispatch, Services>;
