@@ -1270,6 +1270,11 @@ components:
       required:
       - code
       - message
+    CatchingHand:
+      enum:
+      - left
+      - right
+      type: string
     ChangesResponse:
       type: object
       properties:
@@ -2098,6 +2103,8 @@ components:
           format: uuid
         ownerName:
           type: string
+        ownerCatchingHand:
+          $ref: '#/components/schemas/CatchingHand'
         viewerId:
           type: string
           format: uuid
@@ -2118,6 +2125,7 @@ components:
       - code
       - expiresAt
       - id
+      - ownerCatchingHand
       - ownerId
       - ownerName
       - relation
@@ -2365,6 +2373,8 @@ components:
           type: string
           nullable: true
           readOnly: true
+        catchingHand:
+          $ref: '#/components/schemas/CatchingHand'
         pushEnabled:
           type: boolean
         reminderLeadHours:
@@ -2376,6 +2386,7 @@ components:
           format: date-time
       required:
       - achievementAlerts
+      - catchingHand
       - createdAt
       - displayName
       - email
@@ -2390,6 +2401,8 @@ components:
           type: string
           minLength: 1
           maxLength: 40
+        catchingHand:
+          $ref: '#/components/schemas/CatchingHand'
         pushEnabled:
           type: boolean
         reminderLeadHours:

@@ -81,6 +81,7 @@ SPECTACULAR_SETTINGS = {
         "RecordType": "creasebook.games.choices.RecordType",
         "DeletionType": "creasebook.sync.serializers.DELETION_TYPES",
         "RejectionCode": "creasebook.games.rejections.RejectionCode",
+        "CatchingHand": "creasebook.accounts.models.CatchingHand",
         "Role": "creasebook.accounts.models.Role",
         "ShareLinkStatus": "creasebook.sharing.models.ShareLinkStatus",
     },

@@ -17,12 +17,18 @@ class Role(models.TextChoices):
     VIEWER = "viewer"
 
 
+class CatchingHand(models.TextChoices):
+    LEFT = "left"
+    RIGHT = "right"
+
+
 class User(AbstractBaseUser):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     display_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH)
     role = models.CharField(choices=Role.choices)
     # The verified recovery email, or "" without one. It is not unique: siblings share a parent's address.
     email = models.EmailField(blank=True, db_index=True)
+    catching_hand = models.CharField(choices=CatchingHand.choices, default=CatchingHand.LEFT, db_default=CatchingHand.LEFT)
     push_enabled = models.BooleanField(default=False)
     reminder_lead_hours = models.PositiveSmallIntegerField()
     achievement_alerts = models.BooleanField()
@@ -36,6 +42,7 @@ class User(AbstractBaseUser):
         constraints = [
             models.CheckConstraint(name="user_display_name_present", condition=~Q(display_name="")),
             models.CheckConstraint(name="user_role_valid", condition=Q(role__in=Role.values)),
+            models.CheckConstraint(name="user_catching_hand_valid", condition=Q(catching_hand__in=CatchingHand.values)),
             models.CheckConstraint(name="user_reminder_lead_valid", condition=Q(reminder_lead_hours__in=REMINDER_LEAD_HOURS)),
         ]
 

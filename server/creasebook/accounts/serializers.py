@@ -9,6 +9,7 @@ from creasebook.accounts.models import (
     DEVICE_NAME_MAX_LENGTH,
     DISPLAY_NAME_MAX_LENGTH,
     REMINDER_LEAD_HOURS,
+    CatchingHand,
     DeviceCredential,
     Role,
     User,
@@ -22,6 +23,7 @@ class UserSerializer(serializers.Serializer[User]):
     displayName = serializers.CharField(source="display_name")
     role = serializers.ChoiceField(Role.choices)
     email = serializers.SerializerMethodField()
+    catchingHand = serializers.ChoiceField(CatchingHand.choices, source="catching_hand")
     pushEnabled = serializers.BooleanField(source="push_enabled")
     reminderLeadHours = serializers.ChoiceField(REMINDER_LEAD_HOURS, source="reminder_lead_hours")
     achievementAlerts = serializers.BooleanField(source="achievement_alerts")
@@ -33,6 +35,7 @@ class UserSerializer(serializers.Serializer[User]):
 
 class UserUpdateSerializer(serializers.Serializer[Any]):
     displayName = TextField(source="display_name", max_length=DISPLAY_NAME_MAX_LENGTH, required=False)
+    catchingHand = ChoiceField(CatchingHand.choices, source="catching_hand", required=False)
     pushEnabled = BooleanField(source="push_enabled", required=False)
     reminderLeadHours = ChoiceField(REMINDER_LEAD_HOURS, source="reminder_lead_hours", required=False)
     achievementAlerts = BooleanField(source="achievement_alerts", required=False)

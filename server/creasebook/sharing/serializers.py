@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from creasebook.accounts.authentication import get_request_user
+from creasebook.accounts.models import CatchingHand
 from creasebook.common.fields import ChoiceField, CodeField, DateTimeField
 from creasebook.sharing.models import INVITE_CODE_LENGTH, Relation, ShareLink, ShareLinkStatus
 
@@ -11,6 +12,7 @@ class ShareLinkSerializer(serializers.Serializer[ShareLink]):
     id = serializers.UUIDField()
     ownerId = serializers.UUIDField(source="owner_id")
     ownerName = serializers.CharField(source="owner.display_name")
+    ownerCatchingHand = serializers.ChoiceField(CatchingHand.choices, source="owner.catching_hand")
     viewerId = serializers.UUIDField(source="viewer_id", allow_null=True)
     viewerName = serializers.CharField(source="viewer.display_name", allow_null=True)
     relation = serializers.ChoiceField(Relation.choices)
