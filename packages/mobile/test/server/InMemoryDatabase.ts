@@ -44,6 +44,8 @@ export interface AlertRow {
     badgeKey: string;
     gameId: string;
     createdAt: string;
+    /** Set when the badge is lost. The row stays, so that earning it again in the same game creates no second alert. */
+    isWithdrawn: boolean;
 }
 
 export interface ChangeNotification {

@@ -1,15 +1,26 @@
 import { calculateBadges, listBadgeAwards } from '@creasebook/shared';
 
 import { listReaderIds } from './access';
-import type { AchievementRow, InMemoryDatabase } from './InMemoryDatabase';
+import { type AchievementRow, type InMemoryDatabase, listOwnedRows } from './InMemoryDatabase';
 import { listOrderedGames, serializeGameWithShots } from './recordReads';
 
 function createAlerts(database: InMemoryDatabase, { ownerId, badgeKey, gameId }: AchievementRow): void {
     for (const recipientId of listReaderIds(database, ownerId)) {
         const key = [recipientId, ownerId, badgeKey, gameId].join('/');
-        if (database.users.get(recipientId)?.achievementAlerts && !database.alertsByKey.has(key)) {
+        const existingAlert = database.alertsByKey.get(key);
+        if (existingAlert) {
+            existingAlert.isWithdrawn = false;
+        } else if (database.users.get(recipientId)?.achievementAlerts) {
             const createdAt = new Date().toISOString();
-            database.alertsByKey.set(key, { id: database.createId(), recipientId, ownerId, badgeKey, gameId, createdAt });
+            database.alertsByKey.set(key, {
+                id: database.createId(),
+                recipientId,
+                ownerId,
+                badgeKey,
+                gameId,
+                createdAt,
+                isWithdrawn: false,
+            });
         }
     }
 }
@@ -25,5 +36,8 @@ export function recalculateAchievements(database: InMemoryDatabase, ownerId: str
         ...award,
     }));
     database.achievementsByOwnerId.set(ownerId, rows);
+    for (const alert of listOwnedRows(database.alertsByKey, ownerId)) {
+        alert.isWithdrawn ||= !rows.some((row) => row.badgeKey === alert.badgeKey);
+    }
     rows.filter((row) => !previousIdsByBadgeKey.has(row.badgeKey)).forEach((row) => createAlerts(database, row));
 }
