@@ -1660,6 +1660,14 @@ components:
           $ref: '#/components/schemas/Relation'
       required:
       - relation
+    NetZone:
+      enum:
+      - glove_high
+      - glove_low
+      - blocker_high
+      - blocker_low
+      - five_hole
+      type: string
     'Null':
       enum:
       - null
@@ -1824,17 +1832,27 @@ components:
           format: double
           maximum: 1
           minimum: 0
+          nullable: true
+          description: x and y are both null if the location is unknown.
         y:
           type: number
           format: double
           maximum: 1
           minimum: 0
+          nullable: true
+          description: x and y are both null if the location is unknown.
         outcome:
           $ref: '#/components/schemas/Outcome'
         shotType:
           nullable: true
           oneOf:
           - $ref: '#/components/schemas/ShotType'
+          - $ref: '#/components/schemas/Null'
+        netZone:
+          nullable: true
+          description: Null unless outcome is goal.
+          oneOf:
+          - $ref: '#/components/schemas/NetZone'
           - $ref: '#/components/schemas/Null'
         deviceId:
           type: string
@@ -2161,17 +2179,27 @@ components:
           format: double
           maximum: 1
           minimum: 0
+          nullable: true
+          description: x and y are both null if the location is unknown.
         y:
           type: number
           format: double
           maximum: 1
           minimum: 0
+          nullable: true
+          description: x and y are both null if the location is unknown.
         outcome:
           $ref: '#/components/schemas/Outcome'
         shotType:
           nullable: true
           oneOf:
           - $ref: '#/components/schemas/ShotType'
+          - $ref: '#/components/schemas/Null'
+        netZone:
+          nullable: true
+          description: Null unless outcome is goal.
+          oneOf:
+          - $ref: '#/components/schemas/NetZone'
           - $ref: '#/components/schemas/Null'
         deviceId:
           type: string
@@ -2185,6 +2213,7 @@ components:
       - deviceId
       - gameId
       - id
+      - netZone
       - outcome
       - ownerId
       - period
@@ -2211,17 +2240,27 @@ components:
           format: double
           maximum: 1
           minimum: 0
+          nullable: true
+          description: x and y are both null if the location is unknown.
         y:
           type: number
           format: double
           maximum: 1
           minimum: 0
+          nullable: true
+          description: x and y are both null if the location is unknown.
         outcome:
           $ref: '#/components/schemas/Outcome'
         shotType:
           nullable: true
           oneOf:
           - $ref: '#/components/schemas/ShotType'
+          - $ref: '#/components/schemas/Null'
+        netZone:
+          nullable: true
+          description: Null unless outcome is goal.
+          oneOf:
+          - $ref: '#/components/schemas/NetZone'
           - $ref: '#/components/schemas/Null'
         deviceId:
           type: string
@@ -2255,17 +2294,27 @@ components:
           format: double
           maximum: 1
           minimum: 0
+          nullable: true
+          description: x and y are both null if the location is unknown.
         y:
           type: number
           format: double
           maximum: 1
           minimum: 0
+          nullable: true
+          description: x and y are both null if the location is unknown.
         outcome:
           $ref: '#/components/schemas/Outcome'
         shotType:
           nullable: true
           oneOf:
           - $ref: '#/components/schemas/ShotType'
+          - $ref: '#/components/schemas/Null'
+        netZone:
+          nullable: true
+          description: Null unless outcome is goal.
+          oneOf:
+          - $ref: '#/components/schemas/NetZone'
           - $ref: '#/components/schemas/Null'
         deviceId:
           type: string

@@ -55,3 +55,11 @@ class ShotType(models.TextChoices):
     REBOUND = "rebound"
     BREAKAWAY = "breakaway"
     PENALTY_SHOT = "penalty_shot"
+
+
+class NetZone(models.TextChoices):
+    GLOVE_HIGH = "glove_high"
+    GLOVE_LOW = "glove_low"
+    BLOCKER_HIGH = "blocker_high"
+    BLOCKER_LOW = "blocker_low"
+    FIVE_HOLE = "five_hole"

@@ -5,7 +5,7 @@ from django.db import models
 from django.db.models import F, Q
 
 from creasebook.accounts.models import User
-from creasebook.games.choices import GameResult, GameStatus, HomeAway, Outcome, Period, PeriodCount, RecordType, ShotType
+from creasebook.games.choices import GameResult, GameStatus, HomeAway, NetZone, Outcome, Period, PeriodCount, RecordType, ShotType
 from creasebook.games.limits import MAX_MINUTES_PLAYED, MAX_NAME_LENGTH, MAX_PERIOD_LENGTH_MIN
 
 
@@ -99,10 +99,11 @@ class ShotEvent(Record):
 
     game = models.ForeignKey(Game, on_delete=models.CASCADE, related_name="shot_events")
     period = models.CharField(choices=Period)
-    x = models.FloatField()
-    y = models.FloatField()
+    x = models.FloatField(null=True)
+    y = models.FloatField(null=True)
     outcome = models.CharField(choices=Outcome)
     shot_type = models.CharField(choices=ShotType, null=True)
+    net_zone = models.CharField(choices=NetZone, null=True)
     device_id = models.UUIDField(null=True, help_text="The app installation that recorded the shot.")
     created_at = models.DateTimeField()
 
@@ -112,6 +113,11 @@ class ShotEvent(Record):
             models.CheckConstraint(name="shot_location_in_range", condition=Q(x__range=(0, 1), y__range=(0, 1))),
             models.CheckConstraint(name="shot_outcome_valid", condition=Q(outcome__in=Outcome.values)),
             models.CheckConstraint(name="shot_type_valid", condition=Q(shot_type__in=ShotType.values)),
+            models.CheckConstraint(
+                name="shot_location_complete", condition=Q(x=None, y=None) | Q(x__isnull=False, y__isnull=False)
+            ),
+            models.CheckConstraint(name="shot_net_zone_valid", condition=Q(net_zone__in=NetZone.values)),
+            models.CheckConstraint(name="shot_net_zone_only_on_goal", condition=Q(net_zone=None) | Q(outcome=Outcome.GOAL)),
         ]
 
     def __str__(self) -> str:

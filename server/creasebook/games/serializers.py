@@ -3,18 +3,19 @@ from typing import Any
 from rest_framework import serializers
 
 from creasebook.common import fields
-from creasebook.games.choices import GameResult, GameStatus, HomeAway, Outcome, Period, PeriodCount, ShotType
+from creasebook.games.choices import GameResult, GameStatus, HomeAway, NetZone, Outcome, Period, PeriodCount, ShotType
 from creasebook.games.limits import MAX_MINUTES_PLAYED, MAX_NAME_LENGTH, MAX_PERIOD_LENGTH_MIN
 
 COORDINATE_DECIMAL_PLACES = 4
 
 
 class CoordinateField(fields.FloatField):
-    def __init__(self, **options: Any) -> None:
-        super().__init__(min_value=0, max_value=1, **options)
+    def __init__(self) -> None:
+        super().__init__(min_value=0, max_value=1, allow_null=True, help_text="x and y are both null if the location is unknown.")
 
-    def run_validation(self, data: Any = serializers.empty) -> float:
-        return round(super().run_validation(data), COORDINATE_DECIMAL_PLACES)
+    def run_validation(self, data: Any = serializers.empty) -> Any:
+        coordinate = super().run_validation(data)
+        return None if coordinate is None else round(coordinate, COORDINATE_DECIMAL_PLACES)
 
 
 class RecordSerializer(serializers.Serializer[Any]):
@@ -63,6 +64,7 @@ class ShotEventSerializer(RecordSerializer):
     y = CoordinateField()
     outcome = fields.ChoiceField(Outcome.choices)
     shotType = fields.ChoiceField(ShotType.choices, source="shot_type", allow_null=True)
+    netZone = fields.ChoiceField(NetZone.choices, source="net_zone", allow_null=True, help_text="Null unless outcome is goal.")
     deviceId = fields.UUIDField(source="device_id", allow_null=True)
     createdAt = fields.DateTimeField(source="created_at")
 
@@ -76,7 +78,7 @@ class GameUploadSerializer(GameSerializer):
 
 
 class ShotEventUploadSerializer(ShotEventSerializer):
-    optional_fields = ("shotType", "deviceId")
+    optional_fields = ("shotType", "netZone", "deviceId")
 
 
 class SeasonWriteSerializer(SeasonSerializer):

@@ -53,6 +53,10 @@ def _find_field_errors(shot: ShotEvent, current: ShotEvent | None) -> FieldError
     field_errors: FieldErrors = {}
     if current and shot.game_id != current.game_id:
         field_errors["gameId"] = ["gameId of an existing shot cannot change."]
+    if (shot.x is None) != (shot.y is None):
+        field_errors["x" if shot.x is None else "y"] = ["x and y must both be numbers or both be null."]
+    if shot.net_zone and shot.outcome != Outcome.GOAL:
+        field_errors["netZone"] = ["netZone must be null unless outcome is goal."]
     return field_errors
 
 
