@@ -15,7 +15,8 @@ class DatabaseUnreachableError(Exception):
 
 def connect_to_server() -> psycopg.Connection[Any]:
     """Connect to the server's `postgres` database, or raise DatabaseUnreachableError with a one-line message."""
-    parameters = connection.get_connection_params() | {"dbname": "postgres", "connect_timeout": CONNECT_TIMEOUT_SECONDS}
+    parameters = connection.get_connection_params()
+    parameters.update(dbname="postgres", connect_timeout=CONNECT_TIMEOUT_SECONDS)
     try:
         return psycopg.connect(**parameters, autocommit=True)
     except psycopg.OperationalError as error:

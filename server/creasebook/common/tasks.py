@@ -14,8 +14,8 @@ def enqueue_task(task: "Task[..., Any]", *args: Any) -> None:
 
     def publish_task() -> None:
         try:
-            # `argsrepr` keeps email addresses and codes out of the worker's log.
-            task.apply_async(args, argsrepr="(redacted)")
+            # `argsrepr` keeps email addresses and codes out of the worker's log. celery-types omits the parameter.
+            task.apply_async(args, argsrepr="(redacted)")  # type: ignore[call-arg]
         except OperationalError as error:
             raise ServiceUnavailableError("The task broker is unreachable.") from error
 

@@ -4,6 +4,7 @@ from contextlib import suppress
 
 import orjson
 from channels.db import database_sync_to_async
+from channels.exceptions import DenyConnection
 from channels.generic.websocket import AsyncWebsocketConsumer
 from rest_framework.exceptions import AuthenticationFailed
 
@@ -11,6 +12,7 @@ from creasebook.accounts.authentication import authenticate_access_token
 from creasebook.accounts.models import DeviceCredential
 from creasebook.common.events import get_user_group_name
 
+SOCKET_PATH = "/ws"
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 NOT_AUTHENTICATED_CLOSE_CODE = 4401
 
@@ -23,6 +25,8 @@ class ChangeNotificationConsumer(AsyncWebsocketConsumer):
     is_closing = False
 
     async def connect(self) -> None:
+        if self.scope["path"] != SOCKET_PATH:
+            raise DenyConnection
         await self.accept()
         self._schedule_expiry(AUTHENTICATION_TIMEOUT_SECONDS)
 
