@@ -23,7 +23,7 @@ export const achievementRoutes: Routes = {
     'GET /alerts': ({ database, request, user }) => {
         const results = [...database.alertsByKey.values()]
             .filter((alert) => alert.recipientId === user.id && isAlertCurrent(database, alert))
-            .map((alert) => ({ ...omit(alert, ['recipientId']), ownerName: database.users.get(alert.ownerId)?.displayName }));
+            .map((alert) => ({ ...omit(alert, ['recipientId', 'isWithdrawn']), ownerName: database.users.get(alert.ownerId)?.displayName }));
         return createListResponse(request, results);
     },
 };
