@@ -5,6 +5,7 @@ export * from './domain/minutes';
 export * from './domain/ordering';
 export * from './domain/seasons';
 export type * from './domain/types';
+export * from './logging';
 export * from './rink/coordinates';
 export * from './rink/dangerZones';
 export * from './rink/geometry';

@@ -1,5 +1,6 @@
 import {
     type CatchingHand,
+    convertBoundsToPercentages,
     formatViewBox,
     getNetZoneBounds,
     NET,
@@ -7,11 +8,10 @@ import {
     NET_VIEW_BOX,
     NET_ZONES,
     type NetZone,
-    type Rectangle,
 } from '@creasebook/shared';
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { NetZoneCount, NetZoneOption } from './NetZoneCells';
@@ -26,15 +26,6 @@ const MESH_PATH = [
     ...range(MESH_SPACING_INCHES, NET.width, MESH_SPACING_INCHES).map((x) => `M${x} 0V${NET.height}`),
     ...range(MESH_SPACING_INCHES, NET.height, MESH_SPACING_INCHES).map((y) => `M0 ${y}H${NET.width}`),
 ].join('');
-
-function convertBoundsToStyle(bounds: Rectangle): ViewStyle {
-    return {
-        left: `${((bounds.x - NET_VIEW_BOX.x) / NET_VIEW_BOX.width) * 100}%`,
-        top: `${((bounds.y - NET_VIEW_BOX.y) / NET_VIEW_BOX.height) * 100}%`,
-        width: `${(bounds.width / NET_VIEW_BOX.width) * 100}%`,
-        height: `${(bounds.height / NET_VIEW_BOX.height) * 100}%`,
-    };
-}
 
 /** The net as the shooter sees it, filling its parent's width. It shows goal `counts`, or lets the user select a zone. */
 export function NetDrawing({ catchingHand, ...content }: NetDrawingProps): ReactElement {
@@ -56,7 +47,7 @@ export function NetDrawing({ catchingHand, ...content }: NetDrawingProps): React
                 <Path d={NET_FRAME_PATH} fill="none" stroke={colors.rinkRedLine} strokeWidth={2} />
             </Svg>
             {NET_ZONES.map((zone) => (
-                <View key={zone} style={[styles.zone, convertBoundsToStyle(zoneBounds[zone])]}>
+                <View key={zone} style={[styles.zone, convertBoundsToPercentages(zoneBounds[zone], NET_VIEW_BOX)]}>
                     {renderZone(zone)}
                 </View>
             ))}
