@@ -24,7 +24,14 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const TEST_FILES = ['**/__tests__/**', 'packages/mobile/test/**', 'e2e/**'];
 
 module.exports = defineConfig([
-    globalIgnores(['output', 'server', '**/.expo', 'packages/mobile/{android,ios,dist}', 'packages/shared/src/api/schema.ts']),
+    globalIgnores([
+        'output',
+        'server',
+        '**/.expo',
+        '**/dist',
+        'packages/mobile/{android,ios}',
+        'packages/shared/src/api/schema.ts',
+    ]),
     expoConfig,
     {
         settings: { 'import/ignore': ['node_modules'] },

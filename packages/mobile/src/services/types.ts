@@ -58,8 +58,10 @@ export interface ShareService {
     shareFile(file: { fileName: string; mimeType: string; content: Uint8Array }): Promise<void>;
     /** Captures the view as a PNG of `widthPx` by `heightPx` physical pixels. */
     shareViewImage(image: { fileName: string; viewRef: RefObject<View | null>; widthPx: number; heightPx: number }): Promise<void>;
-    /** Renders `html` on US Letter pages (612 by 792 points) with no margin. */
+    /** Renders `html` on US Letter pages (612 by 792 points) with no margin, with the figure typeface available. */
     sharePdf(document: { fileName: string; html: string }): Promise<void>;
+    /** Removes the cached copies of the files that were shared. */
+    deleteSharedFiles(): Promise<void>;
 }
 
 export interface ScreenWakeLock {
@@ -77,6 +79,8 @@ export interface DateTimeDialogProps {
 
 /** The platform dependencies that an entry point passes to the root component and the store. */
 export interface Services {
+    /** The hardware model. The name that the user gave the device often contains their own name, so it is not used. */
+    deviceName: string;
     keyValueStorage: KeyValueStorage;
     secureStorage: SecureStorage;
     network: NetworkService;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { type AppColors, MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
+import { type AppColors, MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../styles';
 
 export type ButtonVariant = 'accent' | 'primary' | 'outlined' | 'destructive' | 'text' | 'destructiveText';
 

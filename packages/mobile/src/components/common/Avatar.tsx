@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, useAppTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
 import { Figure } from './Typography';
+import { radius, useAppTheme } from '../../styles';
 
 type AvatarProps = ({ name: string } | { icon: IconName }) & { size?: number };
 

@@ -1,23 +1,25 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Animated, Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SectionHeader } from './SectionHeader';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { MAX_CONTENT_WIDTH, radius, spacing, useAppTheme } from '../../styles';
-import { SectionHeader } from './SectionHeader';
 
 interface BottomSheetProps extends PropsWithChildren {
     title: string;
     onDismiss: () => void;
     dismissLabel?: string;
+    /** Controls pinned below the scrolling content. */
+    footer?: ReactNode;
 }
 
 const SLIDE_DISTANCE = 48;
 const SLIDE_DURATION_MS = 160;
 
 /** A modal sheet, open while it is mounted. The backdrop and Android's back button dismiss it. It does not avoid the keyboard. */
-export function BottomSheet({ title, onDismiss, dismissLabel = 'Close', children }: BottomSheetProps): ReactElement {
+export function BottomSheet({ title, onDismiss, dismissLabel = 'Close', footer, children }: BottomSheetProps): ReactElement {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const maxHeight = useWindowDimensions().height - insets.top - spacing.xxl;
@@ -59,6 +61,7 @@ export function BottomSheet({ title, onDismiss, dismissLabel = 'Close', children
                     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                         {children}
                     </ScrollView>
+                    {footer}
                 </Animated.View>
             </Modal>
         </Portal>

@@ -2,10 +2,10 @@ import { type PropsWithChildren, type ReactElement, useCallback, useState } from
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal, Text } from 'react-native-paper';
 
-import { ConfirmationContext, type ConfirmationOptions } from '../../hooks/useConfirmation';
-import { radius, spacing } from '../../styles';
 import { AppButton } from './AppButton';
 import { SecondaryText } from './Typography';
+import { ConfirmationContext, type ConfirmationOptions } from '../../hooks/useConfirmation';
+import { radius, spacing } from '../../styles';
 
 interface ConfirmationRequest extends ConfirmationOptions {
     resolve: (isConfirmed: boolean) => void;

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { formatDate, formatTime } from '../../formatting';
-import { useServices } from '../../hooks/useServices';
 import { Field, type FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
+import { formatDate, formatTime } from '../../formatting';
+import { useServices } from '../../hooks/useServices';
 
 interface DateTimeFieldProps extends FieldProps {
     /** The part of `value` that the field edits. The other part is preserved. */

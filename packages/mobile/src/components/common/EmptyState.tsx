@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { spacing } from '../../styles';
 import { Avatar } from './Avatar';
 import type { IconName } from './Icon';
 import { SecondaryText } from './Typography';
+import { spacing } from '../../styles';
 
 interface EmptyStateProps {
     icon: IconName;

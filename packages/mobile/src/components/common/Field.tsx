@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { spacing, useAppTheme } from '../../styles';
 import { SecondaryText } from './Typography';
+import { spacing, useAppTheme } from '../../styles';
 
 export interface FieldProps {
     label: string;

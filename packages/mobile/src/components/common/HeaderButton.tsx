@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { brandColors, MIN_TOUCH_TARGET, radius } from '../../styles';
 import { Icon, type IconName } from './Icon';
+import { brandColors, MIN_TOUCH_TARGET, radius } from '../../styles';
 
 interface HeaderButtonProps {
     icon: IconName;

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { spacing, useAppTheme } from '../../styles';
 import { Icon } from './Icon';
 import { SecondaryText } from './Typography';
+import { spacing, useAppTheme } from '../../styles';
 
 interface ListRowProps {
     title: string;

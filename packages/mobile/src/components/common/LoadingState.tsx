@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { spacing, useAppTheme } from '../../styles';
 import { SecondaryText } from './Typography';
+import { spacing, useAppTheme } from '../../styles';
 
 export function LoadingState({ message }: { message: string }): ReactElement {
     const { colors } = useAppTheme();

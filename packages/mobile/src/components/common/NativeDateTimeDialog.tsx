@@ -2,10 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { DateTimeDialogProps } from '../../services/types';
-import { useAppTheme } from '../../styles';
 import { AppButton } from './AppButton';
 import { BottomSheet } from './BottomSheet';
+import type { DateTimeDialogProps } from '../../services/types';
+import { useAppTheme } from '../../styles';
 
 /** Uses the imperative API, because the component API reopens the dialog whenever a callback prop changes. */
 function AndroidDateTimeDialog({ mode, value, onConfirm, onDismiss }: DateTimeDialogProps): null {

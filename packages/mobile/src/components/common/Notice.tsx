@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { radius, spacing, useAppTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
+import { radius, spacing, useAppTheme } from '../../styles';
 
 interface NoticeProps {
     tone?: 'info' | 'warning' | 'error';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { MAX_CHROME_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
+import { MAX_CHROME_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../styles';
 
 /** `field` belongs in a form, `card` on the page background, and `scoreboard` in the header. */
 export type PickerTone = 'field' | 'card' | 'scoreboard';

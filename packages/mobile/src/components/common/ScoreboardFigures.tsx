@@ -2,8 +2,8 @@ import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { brandColors, spacing } from '../../styles';
 import { Figure, Overline } from './Typography';
+import { brandColors, spacing } from '../../styles';
 
 export interface ScoreboardFigure {
     label: string;

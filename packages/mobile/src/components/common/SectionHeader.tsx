@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { spacing } from '../../styles';
 import { AppButton } from './AppButton';
+import { spacing } from '../../styles';
 
 interface SectionHeaderProps {
     title: string;

@@ -2,11 +2,11 @@ import { Picker } from '@react-native-picker/picker';
 import { type ReactElement, useState } from 'react';
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useAppTheme } from '../../styles';
 import { BottomSheet } from './BottomSheet';
 import { Field, type FieldProps } from './Field';
 import { PickerButton, type PickerTone } from './PickerButton';
 import type { Option } from './SegmentedControl';
+import { useAppTheme } from '../../styles';
 
 interface SelectProps<Value> {
     label: string;

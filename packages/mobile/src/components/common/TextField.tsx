@@ -2,8 +2,8 @@ import type { ReactElement, Ref } from 'react';
 import { type TextInput as NativeTextInput, StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { radius, useAppTheme } from '../../styles';
 import { Field, type FieldProps } from './Field';
+import { radius, useAppTheme } from '../../styles';
 
 export type TextFieldProps = FieldProps & Omit<TextInputProps, keyof FieldProps | 'mode' | 'ref'> & { ref?: Ref<NativeTextInput> };
 

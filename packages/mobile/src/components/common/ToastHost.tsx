@@ -4,8 +4,8 @@ import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { radius, spacing, useAppTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
+import { radius, spacing, useAppTheme } from '../../styles';
 
 interface ToastOptions {
     description?: string;

@@ -3,9 +3,9 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useContext }
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useAppTheme } from '../../styles';
 import { getColumnStyle } from './columnStyle';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { spacing, useAppTheme } from '../../styles';
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
     /** Controls pinned below the body and above the keyboard. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { RefreshControl, type ScrollViewProps, StyleSheet } from 'react-native';
 
-import { spacing, useAppTheme } from '../../styles';
 import { getColumnStyle } from './columnStyle';
 import type { ScreenFrameProps } from './ScreenFrame';
+import { spacing, useAppTheme } from '../../styles';
 
 export interface ScrollingScreenProps extends ScreenFrameProps {
     /** Enables pull to refresh. The indicator shows until the promise settles. */

@@ -1,0 +1,1 @@
+export { GoaltenderTabs as default } from '../../../../src/navigation/TabLayouts';

@@ -1,0 +1,1 @@
+export { ViewerTabs as default } from '../../../../../src/navigation/TabLayouts';
