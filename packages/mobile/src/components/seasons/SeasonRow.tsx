@@ -1,0 +1,68 @@
+import { formatGoalsAgainstAverage, formatSavePercentage, type Season } from '@creasebook/shared';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+import { formatNumber } from '../../formatting';
+import { useSeasonSummary } from '../../hooks/useSeasonSummary';
+import { radius, spacing, useAppTheme } from '../../styles';
+import { Figure, Icon, Overline, SecondaryText } from '../common';
+import { formatSeasonDates } from './seasonDescriptions';
+
+interface SeasonRowProps {
+    season: Season;
+    /** Includes the games that are not final. */
+    gameCount: number;
+    isCurrent: boolean;
+}
+
+export function SeasonRow({ season, gameCount, isCurrent }: SeasonRowProps): ReactElement {
+    const { colors } = useAppTheme();
+    const summary = useSeasonSummary(season);
+    const figures = [
+        { label: gameCount === 1 ? 'game' : 'games', value: formatNumber(gameCount) },
+        { label: summary.shots === 1 ? 'shot' : 'shots', value: formatNumber(summary.shots) },
+        { label: 'GAA', value: formatGoalsAgainstAverage(summary.goalsAgainstAverage) },
+        { label: 'save %', value: formatSavePercentage(summary.saves, summary.shots) },
+    ];
+    const labelParts = [season.name, formatSeasonDates(season), ...figures.map(({ label, value }) => `${value} ${label}`)];
+
+    return (
+        <TouchableRipple role="button" aria-label={labelParts.join(', ')} onPress={() => router.navigate(`/season/${season.id}`)}>
+            <View style={styles.content}>
+                <View>
+                    <View style={styles.heading}>
+                        <Text variant="titleMedium" style={styles.name}>
+                            {season.name}
+                        </Text>
+                        {isCurrent && (
+                            <View style={[styles.chip, { backgroundColor: colors.accentContainer }]}>
+                                <Overline color={colors.onAccentContainer}>Current</Overline>
+                            </View>
+                        )}
+                        <Icon name="chevron-right" color={colors.onSurfaceVariant} />
+                    </View>
+                    <SecondaryText>{formatSeasonDates(season)}</SecondaryText>
+                </View>
+                <View style={styles.figures}>
+                    {figures.map(({ label, value }) => (
+                        <View key={label} style={styles.figure}>
+                            <Figure size={28}>{value}</Figure>
+                            <Overline>{label}</Overline>
+                        </View>
+                    ))}
+                </View>
+            </View>
+        </TouchableRipple>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: spacing.md, padding: spacing.lg },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginRight: -spacing.xs },
+    name: { flex: 1 },
+    chip: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radius.pill },
+    figures: { flexDirection: 'row' },
+    figure: { flex: 1 },
+});

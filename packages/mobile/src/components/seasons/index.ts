@@ -1,0 +1,6 @@
+export * from './seasonDescriptions';
+export * from './SeasonFigures';
+export * from './seasonFormSchema';
+export * from './SeasonFormScreen';
+export * from './SeasonRequiredScreen';
+export * from './SeasonRow';

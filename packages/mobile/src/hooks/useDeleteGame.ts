@@ -1,0 +1,31 @@
+import type { Game } from '@creasebook/shared';
+
+import { showToast } from '../components/common';
+import { formatCount, formatMatchup } from '../formatting';
+import { useAppDispatch } from '../state/hooks';
+import { deleteGame } from '../state/records';
+import { useConfirmation } from './useConfirmation';
+
+/** Returns a function that asks before it deletes a game, and resolves to whether it did. */
+export function useDeleteGame(): (game: Game) => Promise<boolean> {
+    const dispatch = useAppDispatch();
+    const requestConfirmation = useConfirmation();
+
+    return async function confirmAndDeleteGame(game) {
+        const shotClause = game.shots > 0 ? ` and its ${formatCount(game.shots, 'shot')}` : '';
+        const isConfirmed = await requestConfirmation({
+            title: `Delete the game ${formatMatchup(game)}${shotClause}?`,
+            message:
+                game.status === 'final'
+                    ? 'Statistics and badges will be recalculated without it. This can’t be undone.'
+                    : 'This can’t be undone.',
+            confirmLabel: 'Delete',
+            destructive: true,
+        });
+        if (isConfirmed) {
+            dispatch(deleteGame(game.id));
+            showToast('Game deleted');
+        }
+        return isConfirmed;
+    };
+}
