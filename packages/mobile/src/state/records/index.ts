@@ -1,6 +1,8 @@
 export { countGameChanges } from './entries';
 export { createGame, deleteGame, endGame, startGame, updateGame } from './gameThunks';
 export { RECORD_LIMITS, RecordLimitError } from './limits';
+export { selectSyncProblems, type SyncProblem } from './problems';
+export { clearProblem, discardRejectedChanges, keepRejectedGame } from './problemThunks';
 export { createSeason, deleteSeason, updateSeason } from './seasonThunks';
 export {
     selectCache,

@@ -1,0 +1,1 @@
+export { SyncProblemsScreen as default } from '../../../src/screens/sync/SyncProblemsScreen';
