@@ -1,0 +1,17 @@
+import { flushStorage } from '../persistence';
+import { syncAllProfiles } from '../sync';
+import type { AppThunk } from '../types';
+import { selectStartupStatus } from './selectors';
+import { startApp } from './startApp';
+
+/** The work of the background task. The system can suspend the process once this resolves, so every step is awaited. */
+export function refreshInBackground(): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        await dispatch(startApp());
+        if (selectStartupStatus(getState()) !== 'ready') {
+            return;
+        }
+        await dispatch(syncAllProfiles());
+        await dispatch(flushStorage());
+    };
+}
