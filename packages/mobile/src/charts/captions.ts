@@ -1,8 +1,17 @@
-import { formatSavePercentage, type HeatMapData, type HeatMapMetric, type ShotTotals } from '@creasebook/shared';
+import {
+    formatSavePercentage,
+    type HeatMapCell,
+    type HeatMapData,
+    type HeatMapMetric,
+    RINK,
+    type ShotTotals,
+    sumShotTotals,
+} from '@creasebook/shared';
+import { maxBy } from 'es-toolkit';
 
 import { formatCount, formatNumber } from '../formatting';
 
-export const METRIC_NOUNS: Record<HeatMapMetric, string> = { shots: 'shot', goalsAgainst: 'goal' };
+const METRIC_NOUNS: Record<HeatMapMetric, string> = { shots: 'shot', goalsAgainst: 'goal' };
 
 /** "343 of 380" */
 export function formatSaveCount(totals: ShotTotals): string {
@@ -33,4 +42,31 @@ export function describeOmittedShots(
         counts.noLocationCount > 0 && `${formatCount(counts.noLocationCount, noun)} with no location`,
     ].filter(Boolean);
     return phrases.length > 0 ? `Not shown: ${phrases.join(' and ')}.` : null;
+}
+
+/** "Not counted: 12 shots with no location." Returns null when `rows` contain every shot of `games`. */
+export function describeUncountedShots(
+    games: readonly ShotTotals[],
+    rows: readonly ShotTotals[],
+    missingField: 'location' | 'type'
+): string | null {
+    const uncountedShotCount = sumShotTotals(games).shots - sumShotTotals(rows).shots;
+    return uncountedShotCount > 0 ? `Not counted: ${formatCount(uncountedShotCount, 'shot')} with no ${missingField}.` : null;
+}
+
+/** "19 ft from the goal line, 7 ft right of centre", as drawn on the screen. */
+export function describeCellPosition({ bounds }: HeatMapCell): string {
+    const depth = Math.round(Math.abs(RINK.goalLineY - bounds.y - bounds.height / 2));
+    const lateral = Math.round(bounds.x + bounds.width / 2 - RINK.centerX);
+    return `${depth} ft from the goal line, ${Math.abs(lateral)} ft ${lateral < 0 ? 'left' : 'right'} of centre`;
+}
+
+/** Names the busiest cell, or says why the map is empty. */
+export function describeHeatMap(heatMap: HeatMapData, metric: HeatMapMetric): string {
+    const noun = METRIC_NOUNS[metric];
+    const busiestCell = maxBy(heatMap.cells, (cell) => cell.count);
+    if (busiestCell) {
+        return `The most ${noun}s came from ${describeCellPosition(busiestCell)}`;
+    }
+    return heatMap.outsideViewCount + heatMap.noLocationCount > 0 ? `No ${noun}s to show here` : `No ${noun}s against`;
 }

@@ -1,4 +1,5 @@
 export * from './captions';
 export * from './heatMapLabel';
+export * from './rinkPalette';
 export * from './totalsTable';
 export * from './trendLayout';

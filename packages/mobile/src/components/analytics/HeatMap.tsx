@@ -7,14 +7,13 @@ import {
     type HeatMapMetric,
     type RinkView,
 } from '@creasebook/shared';
-import { maxBy } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { describeCellPosition, HeatMapGrid } from './HeatMapGrid';
+import { HeatMapGrid } from './HeatMapGrid';
 import { HeatLegend } from './Legends';
-import { describeOmittedShots, METRIC_NOUNS } from '../../charts';
+import { describeHeatMap, describeOmittedShots } from '../../charts';
 import { formatCount } from '../../formatting';
 import { MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../styles';
 import { AppButton, Card, ChoiceChip, Figure, Overline, SecondaryText, SectionHeader } from '../common';
@@ -38,23 +37,11 @@ function CellDetails({ cell }: { cell: HeatMapCell }): ReactElement {
 
 /** Shown until a cell is selected. Screen readers get a summary of the map in place of the tap hint. */
 function HeatMapHint({ heatMap, metric }: { heatMap: HeatMapData; metric: HeatMapMetric }): ReactElement {
-    const noun = METRIC_NOUNS[metric];
-    const busiestCell = maxBy(heatMap.cells, (cell) => cell.count);
-    if (busiestCell) {
-        return (
-            <View
-                accessible
-                role="img"
-                aria-label={`Heat map. The most ${noun}s came from ${describeCellPosition(busiestCell)}.`}
-                style={styles.hint}
-            >
-                <SecondaryText>Tap a square for its numbers</SecondaryText>
-            </View>
-        );
-    }
-    const hasOmittedShots = heatMap.outsideViewCount + heatMap.noLocationCount > 0;
+    const summary = describeHeatMap(heatMap, metric);
     return (
-        <SecondaryText style={styles.hint}>{hasOmittedShots ? `No ${noun}s to show here` : `No ${noun}s against`}</SecondaryText>
+        <View accessible role="group" aria-label={summary} style={styles.hint}>
+            <SecondaryText>{heatMap.cells.length > 0 ? 'Tap a square for its numbers' : summary}</SecondaryText>
+        </View>
     );
 }
 

@@ -1,9 +1,9 @@
-import { convertBoundsToPercentages, type HeatMapCell, RINK, RINK_VIEW_BOXES, type RinkView } from '@creasebook/shared';
+import { convertBoundsToPercentages, type HeatMapCell, RINK_VIEW_BOXES, type RinkView } from '@creasebook/shared';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { HeatMapDrawing } from './HeatMapDrawing';
-import { describeTotals } from '../../charts';
+import { describeCellPosition, describeTotals } from '../../charts';
 import { useAppTheme } from '../../styles';
 
 interface HeatMapGridProps {
@@ -11,13 +11,6 @@ interface HeatMapGridProps {
     view: RinkView;
     selectedIndex: number | null;
     onSelectCell: (cellIndex: number) => void;
-}
-
-/** "19 feet from the goal line, 7 feet right of centre", as drawn on the screen. */
-export function describeCellPosition({ bounds }: HeatMapCell): string {
-    const depth = Math.round(Math.abs(RINK.goalLineY - bounds.y - bounds.height / 2));
-    const lateral = Math.round(bounds.x + bounds.width / 2 - RINK.centerX);
-    return `${depth} ft from the goal line, ${Math.abs(lateral)} ft ${lateral < 0 ? 'left' : 'right'} of centre`;
 }
 
 /** The heat map with a button over each cell that has a count. */
