@@ -2,7 +2,7 @@ export { SessionEndedError } from '../../services/api';
 export { addSessionListeners } from './listeners';
 export { loadSession } from './persistence';
 export { refreshProfile, updateProfile } from './profile';
-export { recoverAccount, type RecoveryAccount, type RecoveryProof, requestRecoveryCode } from './recovery';
+export { recoverAccount, requestRecoveryCode } from './recovery';
 export { getAccessToken, renewAccessToken, requestApi } from './requests';
 export {
     requireCurrentUserId,
@@ -17,5 +17,6 @@ export {
 } from './selectors';
 export { createProfile, signIn, type SignInResult, signInWithSecret, switchProfile } from './signIn';
 export { deleteServerCredential } from './signOut';
-export { profileEdited, profileReceived, profileSwitched, sessionLoaded, sessionReducer, signedIn, signedOut } from './slice';
+export { profileEdited, profileReceived, profileSwitched, sessionReducer, signedIn, signedOut } from './slice';
+export { storedProfiles, storedSignOuts } from './storedValues';
 export type { NewProfile, ProfileEdits, SessionStatus, SignOutReason } from './types';

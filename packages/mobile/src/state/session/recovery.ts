@@ -1,21 +1,18 @@
-import type { User } from '@creasebook/shared';
+import type { RecoverableAccount, Session, User } from '@creasebook/shared';
 
 import { hasErrorCode, sendRequest } from '../../services/api';
 import type { AppThunk } from '../types';
 import { createUnassignedSecret, getOrCreateUnassignedSecret } from './credentials';
 import { activateSession } from './signIn';
-import type { SessionResponse } from './types';
 
-export type RecoveryAccount = Pick<User, 'id' | 'displayName' | 'role'>;
-
-export interface RecoveryProof {
+interface RecoveryProof {
     email: string;
     code: string;
     /** Selects one account when several share `email`. */
     userId?: string;
 }
 
-type RecoveryResult = { status: 'signedIn'; user: User } | { status: 'choiceRequired'; accounts: RecoveryAccount[] };
+type RecoveryResult = { status: 'signedIn'; user: User } | { status: 'choiceRequired'; accounts: RecoverableAccount[] };
 
 export function requestRecoveryCode(email: string): AppThunk<Promise<void>> {
     return (_dispatch, _getState, { network }) => sendRequest(network, { method: 'POST', url: '/auth/recovery', data: { email } });
@@ -25,7 +22,7 @@ export function requestRecoveryCode(email: string): AppThunk<Promise<void>> {
 export function recoverAccount(proof: RecoveryProof): AppThunk<Promise<RecoveryResult>> {
     return async (dispatch, _getState, services) => {
         const verifyWithSecret = async (deviceSecret: string): Promise<RecoveryResult> => {
-            const session = await sendRequest<SessionResponse>(services.network, {
+            const session = await sendRequest<Session>(services.network, {
                 method: 'POST',
                 url: '/auth/recovery/verify',
                 data: { ...proof, deviceSecret, deviceName: services.deviceName },
@@ -37,7 +34,7 @@ export function recoverAccount(proof: RecoveryProof): AppThunk<Promise<RecoveryR
             return await verifyWithSecret(await getOrCreateUnassignedSecret(services));
         } catch (error) {
             if (hasErrorCode(error, 'account_choice_required')) {
-                return { status: 'choiceRequired', accounts: error.body.accounts as RecoveryAccount[] };
+                return { status: 'choiceRequired', accounts: error.body.accounts as RecoverableAccount[] };
             }
             // An earlier request, whose response was lost, assigned the secret to a different account.
             if (hasErrorCode(error, 'device_secret_in_use')) {

@@ -1,13 +1,14 @@
 import type { User } from '@creasebook/shared';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { sortBy } from 'es-toolkit';
 
 import type { RootState } from '../types';
-import type { Profile, ProfileEdits, SessionState, SessionStatus, SignOutReason } from './types';
+import type { Profile, ProfileEdits, SessionStatus, SignOut, SignOutReason } from './types';
 
 const applyPendingEdits = weakMapMemoize((profile: Profile): User => ({ ...profile.user, ...profile.pendingEdits }));
 
 const selectProfiles = createSelector([(state: RootState) => state.session.profilesByUserId], (profilesByUserId) =>
-    Object.values(profilesByUserId)
+    sortBy(Object.values(profilesByUserId), [(profile) => profile.user.createdAt])
 );
 
 /** Every account on this device, including those that are signed out but whose secret is kept. */
@@ -25,13 +26,13 @@ export function selectSignedInUser(state: RootState, userId: string): User | nul
 }
 
 export function selectCurrentUserId(state: RootState): string | null {
-    return state.session.currentUserId;
+    return selectProfiles(state).find((profile) => profile.isCurrent)?.user.id ?? null;
 }
 
 export function requireCurrentUserId(state: RootState): string {
     const userId = selectCurrentUserId(state);
     if (userId === null) {
-        throw new Error('session.currentUserId is null; this operation requires a signed-in user');
+        throw new Error('No profile has isCurrent set; this operation requires a signed-in user');
     }
     return userId;
 }
@@ -45,7 +46,7 @@ export function selectSessionStatus(state: RootState): SessionStatus {
     if (!state.session.isLoaded) {
         return 'loading';
     }
-    return state.session.currentUserId === null ? 'signedOut' : 'signedIn';
+    return selectCurrentUserId(state) === null ? 'signedOut' : 'signedIn';
 }
 
 export function selectSessionId(state: RootState, userId: string): string | null {
@@ -62,6 +63,6 @@ export function selectPendingSignOutReason(state: RootState, userId: string): Si
     return state.session.profilesByUserId[userId]?.pendingSignOutReason;
 }
 
-export function selectLastSignOut(state: RootState): SessionState['lastSignOut'] {
-    return state.session.lastSignOut;
+export function selectLastSignOut(state: RootState): SignOut | undefined {
+    return Object.values(state.session.lastSignOutByUserId)[0];
 }

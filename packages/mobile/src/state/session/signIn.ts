@@ -1,4 +1,4 @@
-import type { User } from '@creasebook/shared';
+import type { Session, User } from '@creasebook/shared';
 import { compact } from 'es-toolkit';
 
 import { SessionEndedError } from '../../services/api';
@@ -14,11 +14,11 @@ import {
 } from './credentials';
 import { selectLastSignOut, selectSignedInUser, selectSignedInUsers } from './selectors';
 import { profilesDiscovered, profileSwitched, signedIn, signedOut } from './slice';
-import type { NewProfile, SessionResponse } from './types';
+import type { NewProfile } from './types';
 
 export type SignInResult = 'signedIn' | 'chooseProfile' | 'createProfile' | 'recoverAccount';
 
-type DeviceSession = SessionResponse & { deviceSecret: string };
+type DeviceSession = Session & { deviceSecret: string };
 
 /** Stores the credential and makes its user the active profile. */
 export function activateSession({ user, deviceSecret, accessToken }: DeviceSession): AppThunk<Promise<User>> {

@@ -2,24 +2,35 @@ import type { User } from '@creasebook/shared';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { omitBy } from 'es-toolkit';
 
-import type { ProfileEdits, SessionState, SignOutReason } from './types';
+import type { Profile, ProfileEdits, SessionState, SignOut, SignOutReason } from './types';
 
-const initialState: SessionState = { isLoaded: false, profilesByUserId: {}, currentUserId: null, lastSignOut: null };
+const initialState: SessionState = { isLoaded: false, profilesByUserId: {}, lastSignOutByUserId: {} };
+
+function setCurrentProfile(state: SessionState, userId: string): void {
+    for (const profile of Object.values(state.profilesByUserId)) {
+        profile.isCurrent = profile.user.id === userId;
+    }
+}
 
 const sessionSlice = createSlice({
     name: 'session',
     initialState,
     reducers: {
-        sessionLoaded(_state, action: PayloadAction<Omit<SessionState, 'isLoaded'> | null>) {
-            return { ...initialState, ...action.payload, isLoaded: true };
+        profilesLoaded(state, action: PayloadAction<Record<string, Profile>>) {
+            state.profilesByUserId = action.payload;
+            state.isLoaded = true;
+        },
+        signOutsLoaded(state, action: PayloadAction<Record<string, SignOut>>) {
+            state.lastSignOutByUserId = action.payload;
         },
         signedIn: {
             prepare: ({ user }: { user: User }) => ({ payload: { user, sessionId: nanoid() } }),
             reducer(state, action: PayloadAction<{ user: User; sessionId: string }>) {
                 const { user, sessionId } = action.payload;
-                state.profilesByUserId[user.id] = { pendingEdits: {}, ...state.profilesByUserId[user.id], user, sessionId };
-                state.currentUserId = user.id;
-                state.lastSignOut = null;
+                const pendingEdits = state.profilesByUserId[user.id]?.pendingEdits ?? {};
+                state.profilesByUserId[user.id] = { user, pendingEdits, sessionId, isCurrent: true };
+                setCurrentProfile(state, user.id);
+                state.lastSignOutByUserId = {};
             },
         },
         signOutStarted(state, action: PayloadAction<{ userId: string; reason: SignOutReason }>) {
@@ -37,22 +48,20 @@ const sessionSlice = createSlice({
             const hasEmail = profile.user.email !== null;
             if (reason === 'requested' && !hasEmail) {
                 profile.sessionId = null;
+                profile.isCurrent = false;
             } else {
                 delete state.profilesByUserId[userId];
             }
-            if (state.currentUserId === userId) {
-                state.currentUserId = null;
-            }
-            state.lastSignOut = { reason, isRecoverable: hasEmail && reason !== 'deleted' };
+            state.lastSignOutByUserId = { [userId]: { reason, isRecoverable: hasEmail && reason !== 'deleted' } };
         },
         /** The keychain outlives a reinstall on iOS, so it can hold accounts that the stored session does not list. */
         profilesDiscovered(state, action: PayloadAction<{ users: User[] }>) {
             for (const user of action.payload.users) {
-                state.profilesByUserId[user.id] ??= { user, pendingEdits: {}, sessionId: null };
+                state.profilesByUserId[user.id] ??= { user, pendingEdits: {}, sessionId: null, isCurrent: false };
             }
         },
         profileSwitched(state, action: PayloadAction<{ userId: string }>) {
-            state.currentUserId = action.payload.userId;
+            setCurrentProfile(state, action.payload.userId);
         },
         profileEdited(state, action: PayloadAction<{ userId: string; fields: ProfileEdits }>) {
             const profile = state.profilesByUserId[action.payload.userId];
@@ -80,9 +89,10 @@ export const {
     profileEdited,
     profileReceived,
     profilesDiscovered,
+    profilesLoaded,
     profileSwitched,
-    sessionLoaded,
     signedIn,
     signedOut,
+    signOutsLoaded,
     signOutStarted,
 } = sessionSlice.actions;

@@ -6,8 +6,10 @@ export type ProfileEdits = Partial<
     Pick<User, 'displayName' | 'pushEnabled' | 'reminderLeadHours' | 'achievementAlerts' | 'catchingHand'>
 >;
 
-/** `requested`: the user signed out. `revoked`: the server refused the device secret. `deleted`: the account was deleted. */
-export type SignOutReason = 'requested' | 'revoked' | 'deleted';
+export const SIGN_OUT_REASONS = ['requested', 'revoked', 'deleted'] as const;
+
+/** `requested`: the user signed out. `revoked`: the device secret is missing or refused. `deleted`: the account was deleted. */
+export type SignOutReason = (typeof SIGN_OUT_REASONS)[number];
 
 export type SessionStatus = 'loading' | 'signedOut' | 'signedIn';
 
@@ -18,19 +20,21 @@ export interface Profile {
     pendingEdits: ProfileEdits;
     /** Identifies one sign-in, so that a response that outlives it is ignored. Null while signed out. */
     sessionId: string | null;
+    /** True for the one profile that the screens show. */
+    isCurrent: boolean;
     /** Set while the outcome of a request that deletes the credential is unknown. It explains a later refusal of the secret. */
     pendingSignOutReason?: SignOutReason;
+}
+
+export interface SignOut {
+    reason: SignOutReason;
+    /** True if the account still exists and has a recovery email. */
+    isRecoverable: boolean;
 }
 
 export interface SessionState {
     isLoaded: boolean;
     profilesByUserId: Record<string, Profile>;
-    currentUserId: string | null;
-    /** The latest sign-out since the last sign-in. `isRecoverable` is true when that account has a recovery email. */
-    lastSignOut: { reason: SignOutReason; isRecoverable: boolean } | null;
-}
-
-export interface SessionResponse {
-    accessToken: string;
-    user: User;
+    /** Has at most one entry, which the next sign-in removes. It is keyed because every stored value belongs to a user. */
+    lastSignOutByUserId: Record<string, SignOut>;
 }
