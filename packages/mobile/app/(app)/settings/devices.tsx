@@ -1,0 +1,1 @@
+export { DeviceCredentialsScreen as default } from '../../../src/screens/settings/DeviceCredentialsScreen';

@@ -1,0 +1,1 @@
+export { RecoveryEmailScreen as default } from '../../../src/screens/settings/RecoveryEmailScreen';
