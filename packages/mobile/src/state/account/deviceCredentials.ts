@@ -1,14 +1,11 @@
 import type { DeviceCredential } from '@creasebook/shared';
 
 import { hasErrorCode } from '../../services/api';
-import { requestApi } from '../session';
+import { requestApi, requestList } from '../session';
 import type { AppThunk } from '../types';
 
 export function fetchDeviceCredentials(userId: string): AppThunk<Promise<DeviceCredential[]>> {
-    return async (dispatch) => {
-        const page = await dispatch(requestApi<{ results: DeviceCredential[] }>(userId, { url: '/me/credentials' }));
-        return page.results;
-    };
+    return requestList(userId, '/me/credentials');
 }
 
 /** Signs another device out. A credential that is already gone counts as deleted. */

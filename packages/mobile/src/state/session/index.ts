@@ -3,7 +3,7 @@ export { addSessionListeners } from './listeners';
 export { loadSession } from './persistence';
 export { refreshProfile, updateProfile } from './profile';
 export { recoverAccount, requestRecoveryCode } from './recovery';
-export { getAccessToken, renewAccessToken, requestApi } from './requests';
+export { getAccessToken, renewAccessToken, requestApi, requestList } from './requests';
 export {
     requireCurrentUserId,
     selectCurrentUser,

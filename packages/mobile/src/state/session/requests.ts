@@ -80,3 +80,15 @@ export function requestApi<Body = void>(userId: string, request: AxiosRequestCon
         }
     };
 }
+
+/** Returns every page of the list at `url`. Only the query of each `next` link is used, so the token goes to no other origin. */
+export function requestList<Item>(userId: string, url: string): AppThunk<Promise<Item[]>> {
+    return async (dispatch) => {
+        const { results, next } = await dispatch(requestApi<{ results: Item[]; next: string | null }>(userId, { url }));
+        if (next === null) {
+            return results;
+        }
+        const nextUrl = `${url.split('?')[0]}${new URL(next).search}`;
+        return [...results, ...(await dispatch(requestList<Item>(userId, nextUrl)))];
+    };
+}
