@@ -38,7 +38,8 @@ USE_I18N = False
 
 # Database
 
-DATABASES = {"default": env.db_url("DATABASE_URL", default="postgres://localhost:5432/creasebook")}
+DATABASE_URL = env.str("DATABASE_URL", default="postgres://localhost:5432/creasebook")
+DATABASES = {"default": env.db_url_config(DATABASE_URL)}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,

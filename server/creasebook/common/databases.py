@@ -3,14 +3,15 @@
 from typing import Any
 
 import psycopg
+from django.core.management import CommandError
 from django.db import connection
 from psycopg import sql
 
 CONNECT_TIMEOUT_SECONDS = 5
 
 
-class DatabaseUnreachableError(Exception):
-    pass
+class DatabaseUnreachableError(CommandError):
+    """A CommandError, so that manage.py prints its message without a traceback."""
 
 
 def connect_to_server() -> psycopg.Connection[Any]:

@@ -1,9 +1,9 @@
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandError
+from django.core.management.base import BaseCommand
 from django.db import connection
 
-from creasebook.common.databases import DatabaseUnreachableError, create_database_if_missing
+from creasebook.common.databases import create_database_if_missing
 
 
 class Command(BaseCommand):
@@ -11,7 +11,4 @@ class Command(BaseCommand):
     requires_system_checks = []
 
     def handle(self, *args: Any, **options: Any) -> None:
-        try:
-            create_database_if_missing(connection.settings_dict["NAME"])
-        except DatabaseUnreachableError as error:
-            raise CommandError(error) from error
+        create_database_if_missing(connection.settings_dict["NAME"])
