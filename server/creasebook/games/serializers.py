@@ -5,6 +5,7 @@ from rest_framework import serializers
 from creasebook.common import fields
 from creasebook.games.choices import GameResult, GameStatus, HomeAway, NetZone, Outcome, Period, PeriodCount, ShotType
 from creasebook.games.limits import MAX_MINUTES_PLAYED, MAX_NAME_LENGTH, MAX_PERIOD_LENGTH_MIN
+from creasebook.sharing.serializers import OwnerQuerySerializer
 
 COORDINATE_DECIMAL_PLACES = 4
 
@@ -94,13 +95,6 @@ class GameWriteSerializer(GameSerializer):
 class ShotEventWriteSerializer(ShotEventSerializer):
     optional_fields = ("id", "createdAt", *ShotEventUploadSerializer.optional_fields)
     ignored_fields = ("updatedAt",)
-
-
-class OwnerQuerySerializer(serializers.Serializer[Any]):
-    ownerId = serializers.UUIDField(source="owner_id", required=False, help_text="Default: the caller.")
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        return {"owner_id": self.context["request"].user.id, **attrs}
 
 
 class GameQuerySerializer(OwnerQuerySerializer):

@@ -14,8 +14,8 @@ from rest_framework.viewsets import GenericViewSet
 from creasebook.accounts.authentication import get_request_user
 from creasebook.games import selectors, serializers
 from creasebook.games.models import AnyRecord, Game, Season, ShotEvent
-from creasebook.games.serializers import OwnerQuerySerializer
 from creasebook.games.services.crud import create_record, delete_record, update_record
+from creasebook.sharing.serializers import OwnerQuerySerializer
 
 
 class RecordViewSet(ListModelMixin, GenericViewSet[Any]):

@@ -4,17 +4,18 @@ from rest_framework import serializers
 
 from creasebook.common import fields
 from creasebook.common.errors import LimitExceededError, flatten_field_errors
+from creasebook.common.serializers import ApiErrorSerializer
 from creasebook.games.choices import RecordType
 from creasebook.games.rejections import Rejection, RejectionCode
 from creasebook.games.serializers import (
     GameSerializer,
     GameUploadSerializer,
-    OwnerQuerySerializer,
     SeasonSerializer,
     SeasonUploadSerializer,
     ShotEventSerializer,
     ShotEventUploadSerializer,
 )
+from creasebook.sharing.serializers import OwnerQuerySerializer
 from creasebook.sync.uploads import UploadItem
 
 MAX_ITEMS_PER_REQUEST = 1000
@@ -84,22 +85,14 @@ class DeletionSerializer(serializers.Serializer[Any]):
     id = fields.UUIDField(source="record_id")
 
 
-class RejectionSerializer(serializers.Serializer[Any]):
-    type = fields.ChoiceField(RecordType.choices, source="record_type")
-    id = serializers.CharField(source="record_id", help_text="Empty if the id of the item was not printable text.")
+class RejectionSerializer(ApiErrorSerializer):
+    type = fields.ChoiceField(RecordType.choices)
+    id = serializers.CharField(help_text="Empty if the id of the item was not printable text.")
     code = fields.ChoiceField(RejectionCode.choices)
-    message = serializers.CharField(source="code.label")
-
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
-        # A class attribute named fields would shadow Serializer.fields.
-        messages = serializers.ListField(child=serializers.CharField())
-        return {**super().get_fields(), "fields": serializers.DictField(source="field_errors", child=messages, required=False)}
 
     def to_representation(self, instance: Rejection) -> dict[str, Any]:
-        representation = super().to_representation(instance)
-        if not instance.field_errors:
-            del representation["fields"]
-        return representation
+        rejection = {"type": instance.record_type, "id": instance.record_id, "code": instance.code, "message": instance.code.label}
+        return {**rejection, "fields": instance.field_errors} if instance.field_errors else rejection
 
 
 class ChangesResponseSerializer(serializers.Serializer[Any]):

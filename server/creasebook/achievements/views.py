@@ -1,0 +1,19 @@
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework.generics import ListAPIView
+
+from creasebook.accounts.authentication import get_request_user
+from creasebook.achievements.models import Achievement
+from creasebook.achievements.selectors import list_achievements
+from creasebook.achievements.serializers import AchievementSerializer
+from creasebook.sharing.serializers import OwnerQuerySerializer
+
+
+@extend_schema(parameters=[OwnerQuerySerializer])
+class AchievementListView(ListAPIView[Achievement]):
+    serializer_class = AchievementSerializer
+
+    def get_queryset(self) -> QuerySet[Achievement]:
+        query = OwnerQuerySerializer(data=self.request.query_params, context={"request": self.request})
+        query.is_valid(raise_exception=True)
+        return list_achievements(user=get_request_user(self.request), **query.validated_data)
