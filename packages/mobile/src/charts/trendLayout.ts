@@ -11,9 +11,6 @@ import { line } from 'd3-shape';
 import { uniqBy } from 'es-toolkit';
 import moment from 'moment';
 
-/** Above this many games the markers would overlap, so they shrink and the line between them is omitted. */
-export const MAX_SPARSE_POINT_COUNT = 45;
-
 const MARGIN = { top: 12, right: 4, bottom: 26, left: 38 };
 const PLOT_PADDING = 14;
 const MIN_DATE_LABEL_SPACING = 64;
@@ -21,6 +18,8 @@ const VALUE_TICK_COUNT = 4;
 /** The axis starts at .800 or lower, so that one goal does not look like a large swing. */
 const MAX_AXIS_START_THOUSANDTHS = 800;
 
+/** With less width per game the markers would overlap, so they shrink and the line between them is omitted. */
+const MIN_SPARSE_SPACING = 6;
 const SPARSE_STYLE = { markerDiameter: 7, markerOpacity: 1, averageWidth: 3 };
 const DENSE_STYLE = { markerDiameter: 3.5, markerOpacity: 0.55, averageWidth: 1.5 };
 
@@ -77,7 +76,7 @@ export function calculateTrendLayout(points: readonly TrendPoint[], size: Size):
     const getY = scaleLinear([lowestValue, 1000], [plot.bottom, plot.top]).nice(VALUE_TICK_COUNT);
     const markers = points.map((point, index) => ({ x: getX(index), y: getY(getThousandths(point.game)) }));
     const averages = points.map((point, index) => ({ x: getX(index), y: getY(getThousandths(point.rollingTotals)) }));
-    const isDense = points.length > MAX_SPARSE_POINT_COUNT;
+    const isDense = (plot.right - plot.left) / points.length < MIN_SPARSE_SPACING;
 
     return {
         plot,
