@@ -1,0 +1,4 @@
+export { selectPreferences } from './selectors';
+export { preferencesReducer } from './slice';
+export { storedPreferences } from './storedPreferences';
+export { updatePreferences } from './thunks';

@@ -1,0 +1,9 @@
+import { type Preferences, preferencesChanged } from './slice';
+import { requireCurrentUserId } from '../session';
+import type { AppThunk } from '../types';
+
+export function updatePreferences(fields: Partial<Preferences>): AppThunk {
+    return (dispatch, getState) => {
+        dispatch(preferencesChanged({ userId: requireCurrentUserId(getState()), fields }));
+    };
+}
