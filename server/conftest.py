@@ -1,8 +1,13 @@
+import math
+import time
+
 import pytest
 from rest_framework.test import APIClient
 
 from creasebook.accounts.tests.factories import UserFactory, ViewerFactory, create_client
 from creasebook.common.databases import DatabaseUnreachableError, connect_to_server
+
+pytest_plugins = ["creasebook.games.tests.fixtures"]
 
 
 def pytest_sessionstart():
@@ -43,3 +48,10 @@ def goaltender_client(goaltender):
 @pytest.fixture
 def viewer_client(viewer):
     return create_client(viewer)
+
+
+@pytest.fixture
+def frozen_clock(time_machine):
+    """Stop the clock at a whole second. `frozen_clock.shift(timedelta)` advances it."""
+    time_machine.move_to(math.ceil(time.time()), tick=False)
+    return time_machine

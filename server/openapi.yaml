@@ -3,6 +3,45 @@ info:
   title: Creasebook API
   version: 1.0.0
 paths:
+  /achievements:
+    get:
+      operationId: achievements_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: the caller.'
+      tags:
+      - achievements
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAchievementList'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /alerts:
     get:
       operationId: alerts_list
@@ -211,6 +250,99 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /exports:
+    post:
+      operationId: exports_create
+      tags:
+      - exports
+      security:
+      - accessToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /exports/{id}:
+    get:
+      operationId: exports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /exports/{id}/file:
+    get:
+      operationId: exports_file_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           description: Client error
           content:
@@ -1228,6 +1360,35 @@ paths:
                 $ref: '#/components/schemas/ApiError'
 components:
   schemas:
+    Achievement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        badgeKey:
+          $ref: '#/components/schemas/BadgeKey'
+        gameId:
+          type: string
+          format: uuid
+          description: The first game that reached the tier.
+        earnedAt:
+          type: string
+          format: date-time
+          description: startAt of that game.
+        value:
+          type: integer
+          description: The tier or, for shutout, the number of saves.
+      required:
+      - badgeKey
+      - earnedAt
+      - gameId
+      - id
+      - ownerId
+      - value
     Alert:
       type: object
       properties:
@@ -1270,6 +1431,22 @@ components:
       required:
       - code
       - message
+    BadgeKey:
+      enum:
+      - shutout
+      - save_streak_10
+      - save_streak_25
+      - save_streak_50
+      - career_saves_100
+      - career_saves_500
+      - career_saves_1000
+      - games_played_10
+      - games_played_50
+      - games_played_100
+      - career_shutouts_1
+      - career_shutouts_5
+      - career_shutouts_10
+      type: string
     CatchingHand:
       enum:
       - left
@@ -1398,6 +1575,23 @@ components:
           pattern: ^[0-9]{6}$
       required:
       - code
+    Export:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ExportStatus'
+      required:
+      - id
+      - status
+    ExportStatus:
+      enum:
+      - pending
+      - ready
+      - failed
+      type: string
     Game:
       type: object
       properties:
@@ -1676,6 +1870,20 @@ components:
       - save
       - goal
       type: string
+    PaginatedAchievementList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Achievement'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedAlertList:
       type: object
       required:
@@ -1966,15 +2174,15 @@ components:
     Rejection:
       type: object
       properties:
+        code:
+          $ref: '#/components/schemas/RejectionCode'
+        message:
+          type: string
         type:
           $ref: '#/components/schemas/RecordType'
         id:
           type: string
           description: Empty if the id of the item was not printable text.
-        code:
-          $ref: '#/components/schemas/RejectionCode'
-        message:
-          type: string
         fields:
           type: object
           additionalProperties:

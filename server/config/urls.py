@@ -10,6 +10,8 @@ urlpatterns = [
     path("", include("creasebook.notifications.urls")),
     path("", include("creasebook.games.urls")),
     path("", include("creasebook.sync.urls")),
+    path("", include("creasebook.achievements.urls")),
+    path("", include("creasebook.exports.urls")),
 ]
 
 handler400 = "creasebook.common.views.handle_bad_request"

@@ -19,7 +19,9 @@ INSTALLED_APPS = [
     "creasebook.accounts",
     "creasebook.sharing",
     "creasebook.notifications",
+    "creasebook.achievements",
     "creasebook.games",
+    "creasebook.exports",
     "creasebook.sync",
 ]
 
@@ -77,6 +79,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "ExportStatus": "creasebook.exports.models.ExportStatus",
         "GameResult": "creasebook.games.choices.GameResult",
         "GameStatus": "creasebook.games.choices.GameStatus",
         "RecordType": "creasebook.games.choices.RecordType",
@@ -95,6 +98,7 @@ MAX_SHARE_LINKS_PER_ACCOUNT = 50
 # Scope: (maximum count, window).
 RATE_LIMITS = {
     "accounts_per_ip": (60, timedelta(hours=1)),
+    "exports_per_account": (10, timedelta(hours=1)),
     "failed_redemptions_per_account": (10, timedelta(hours=1)),
     "failed_redemptions_per_ip": (50, timedelta(hours=1)),
     "mails_per_ip": (20, timedelta(hours=1)),
@@ -121,6 +125,7 @@ CLEANUP_TASK_NAMES = [
     "creasebook.common.tasks.delete_expired_rate_limit_events",
     "creasebook.accounts.tasks.delete_expired_email_codes",
     "creasebook.notifications.tasks.delete_obsolete_alerts",
+    "creasebook.exports.tasks.delete_expired_exports",
 ]
 CELERY_BEAT_SCHEDULE = {task_name: {"task": task_name, "schedule": crontab(minute=0)} for task_name in CLEANUP_TASK_NAMES}
 

@@ -4,6 +4,7 @@ from creasebook.accounts.models import User
 from creasebook.accounts.selectors import list_credentials, lock_user
 from creasebook.accounts.services.recovery import delete_recovery_codes
 from creasebook.accounts.services.sessions import delete_credential
+from creasebook.exports.services import delete_owner_exports
 from creasebook.sharing.services import delete_share_links
 
 
@@ -13,6 +14,7 @@ def delete_account(user: User) -> None:
     user = lock_user(user.id)
     delete_share_links(user)
     delete_recovery_codes(user)
+    delete_owner_exports(user)
     for credential in list_credentials(user):
         delete_credential(credential)
     user.delete()
