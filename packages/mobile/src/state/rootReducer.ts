@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import { persistenceReducer } from './persistence';
+import { preferencesReducer } from './preferences';
 import { recordsReducer } from './records';
 import { sessionReducer } from './session';
 import { startupReducer } from './startup';
@@ -8,6 +9,7 @@ import { syncReducer } from './sync';
 
 export const rootReducer = combineReducers({
     persistence: persistenceReducer,
+    preferences: preferencesReducer,
     records: recordsReducer,
     session: sessionReducer,
     startup: startupReducer,

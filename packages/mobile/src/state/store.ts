@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
+import { addAccountListeners } from './account';
 import { addPersistenceListeners } from './persistence';
 import { rootReducer } from './rootReducer';
 import { addSessionListeners } from './session';
@@ -15,6 +16,7 @@ export function createAppStore(services: Services): AppStore {
         onError: (error) => reportError(services.crashReporter, error),
     });
 
+    addAccountListeners(startListening);
     addPersistenceListeners(startListening, USER_VALUES);
     addSessionListeners(startListening);
     addSyncListeners(startListening);

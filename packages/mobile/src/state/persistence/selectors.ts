@@ -1,5 +1,4 @@
 import type { RootState } from '../types';
 
-export const selectIsStorageLoaded = (state: RootState): boolean => state.persistence.isLoaded;
 export const selectIsWriting = (state: RootState): boolean => state.persistence.isWriting;
 export const selectHasWriteFailed = (state: RootState): boolean => state.persistence.hasWriteFailed;

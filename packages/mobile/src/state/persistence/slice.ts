@@ -1,21 +1,17 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface PersistenceState {
-    isLoaded: boolean;
     isWriting: boolean;
     /** The store has a change that storage refused. */
     hasWriteFailed: boolean;
 }
 
-const initialState: PersistenceState = { isLoaded: false, isWriting: false, hasWriteFailed: false };
+const initialState: PersistenceState = { isWriting: false, hasWriteFailed: false };
 
 const persistenceSlice = createSlice({
     name: 'persistence',
     initialState,
     reducers: {
-        storageLoaded(state) {
-            state.isLoaded = true;
-        },
         writeStarted(state) {
             state.isWriting = true;
         },
@@ -27,5 +23,6 @@ const persistenceSlice = createSlice({
 });
 
 export const persistenceReducer = persistenceSlice.reducer;
-export const { storageLoaded, writeFinished, writeStarted } = persistenceSlice.actions;
+export const { writeFinished, writeStarted } = persistenceSlice.actions;
+export const storageLoaded = createAction('persistence/storageLoaded');
 export const writeRequested = createAction('persistence/writeRequested');

@@ -1,4 +1,4 @@
-import { selectIsStorageLoaded, selectIsWriting } from './selectors';
+import { selectIsWriting } from './selectors';
 import { storageLoaded, writeRequested } from './slice';
 import type { UserValue } from './userValue';
 import { reportError } from '../../services/crashReporting/reportError';
@@ -9,10 +9,7 @@ import { waitForState } from '../waitForState';
 
 /** Loads the records and `userValues` of every account on this phone. Rejects, and loads nothing, if storage fails. */
 export function loadStorage(userValues: UserValue[]): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { crashReporter, keyValueStorage, random }) => {
-        if (selectIsStorageLoaded(getState())) {
-            return;
-        }
+    return async (dispatch, _getState, { crashReporter, keyValueStorage, random }) => {
         const snapshot = await StorageSnapshot.read(keyValueStorage);
         const deviceId = snapshot.parseDeviceId();
         const loadedActions = [

@@ -19,7 +19,7 @@ export {
     selectSeason,
     selectSeasons,
 } from './selectors';
-export { deleteShots, recordShot, recordShots, undoLastShot, updateShots } from './shotThunks';
+export { deleteShots, recordShot, recordShots, replaceShots, undoLastShot, updateShots } from './shotThunks';
 export {
     cursorInvalidated,
     deviceIdCreated,

@@ -3,18 +3,19 @@ import { invariant } from 'es-toolkit';
 
 import { assertWithinLimit } from './limits';
 import { selectDeviceId, selectOwnGame } from './selectors';
-import { shotsDeleted, shotsSaved } from './slice';
+import { shotsChanged } from './slice';
 import type { ShotFields } from './types';
 import { createNextVersion, createTimestamp } from './versions';
 import { requireCurrentUserId } from '../session';
 import type { AppThunk } from '../types';
 
-/** Records every shot or none. Throws `RecordLimitError` if the game would exceed the maximum number of shots. */
-export function recordShots(gameId: string, fieldsList: ShotFields[]): AppThunk<ShotEvent[]> {
+/** Deletes and records shots as one change. Throws `RecordLimitError`, and changes nothing, if too many would remain. */
+export function replaceShots(gameId: string, deletedShotIds: string[], fieldsList: ShotFields[]): AppThunk<ShotEvent[]> {
     return (dispatch, getState, { random }) => {
         const game = selectOwnGame(getState(), gameId);
         invariant(game, `The current user has no game with gameId=${gameId}`);
-        assertWithinLimit('shot', game.shots + fieldsList.length);
+        const keptShots = game.shotEvents.filter((shot) => !deletedShotIds.includes(shot.id));
+        assertWithinLimit('shot', keptShots.length + fieldsList.length);
 
         const shots: ShotEvent[] = [];
         for (const fields of fieldsList) {
@@ -32,9 +33,13 @@ export function recordShots(gameId: string, fieldsList: ShotFields[]): AppThunk<
                 updatedAt: createdAt,
             });
         }
-        dispatch(shotsSaved({ ownerId: game.ownerId, shots }));
+        dispatch(shotsChanged({ ownerId: game.ownerId, gameId, shots, deletedShotIds }));
         return shots;
     };
+}
+
+export function recordShots(gameId: string, fieldsList: ShotFields[]): AppThunk<ShotEvent[]> {
+    return replaceShots(gameId, [], fieldsList);
 }
 
 export function recordShot(gameId: string, fields: ShotFields): AppThunk<ShotEvent> {
@@ -53,14 +58,14 @@ export function updateShots(gameId: string, shotIds: string[], fields: Partial<S
                 .filter((shot) => shotIds.includes(shot.id))
                 .map((shot) => createNextVersion(shot, fields))
                 .map((shot) => (shot.outcome === 'goal' ? shot : { ...shot, netZone: null }));
-            dispatch(shotsSaved({ ownerId: game.ownerId, shots }));
+            dispatch(shotsChanged({ ownerId: game.ownerId, gameId, shots, deletedShotIds: [] }));
         }
     };
 }
 
 export function deleteShots(gameId: string, shotIds: string[]): AppThunk {
     return (dispatch, getState) => {
-        dispatch(shotsDeleted({ ownerId: requireCurrentUserId(getState()), gameId, shotIds }));
+        dispatch(shotsChanged({ ownerId: requireCurrentUserId(getState()), gameId, shots: [], deletedShotIds: shotIds }));
     };
 }
 

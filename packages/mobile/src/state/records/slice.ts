@@ -57,13 +57,10 @@ const recordsSlice = createSlice({
         gameDeleted(state, { payload }: LocalChange<{ gameId: string }>) {
             queueGameDeletion(getOwnCache(state, payload), payload.gameId);
         },
-        shotsSaved(state, { payload }: LocalChange<{ shots: ShotEvent[] }>) {
+        shotsChanged(state, { payload }: LocalChange<{ gameId: string; shots: ShotEvent[]; deletedShotIds: string[] }>) {
             const cache = getOwnCache(state, payload);
+            payload.deletedShotIds.forEach((shotId) => queueShotDeletion(cache, payload.gameId, shotId));
             payload.shots.forEach((shot) => editShot(cache, shot));
-        },
-        shotsDeleted(state, { payload }: LocalChange<{ gameId: string; shotIds: string[] }>) {
-            const cache = getOwnCache(state, payload);
-            payload.shotIds.forEach((shotId) => queueShotDeletion(cache, payload.gameId, shotId));
         },
 
         gameReplaced(state, { payload }: LocalChange<{ originalGameId: string; game: Game; shots: ShotEvent[] }>) {
@@ -136,8 +133,7 @@ export const {
     rejectionsDiscarded,
     seasonDeleted,
     seasonSaved,
-    shotsDeleted,
-    shotsSaved,
+    shotsChanged,
 } = recordsSlice.actions;
 
 export const isLocalChange = isAnyOf(
@@ -148,6 +144,5 @@ export const isLocalChange = isAnyOf(
     rejectionsDiscarded,
     seasonDeleted,
     seasonSaved,
-    shotsDeleted,
-    shotsSaved
+    shotsChanged
 );

@@ -3,7 +3,6 @@ import { startupAttempted, startupFailed } from './slice';
 import { reportError } from '../../services/crashReporting/reportError';
 import { appBackgrounded, appForegrounded, appStarted, connectionLost, connectionRestored } from '../lifecycle';
 import { loadStorage } from '../persistence';
-import { loadSession } from '../session';
 import { selectIsOffline } from '../sync';
 import type { AppThunk } from '../types';
 import { USER_VALUES } from '../userValues';
@@ -37,7 +36,6 @@ export function startApp(): AppThunk<Promise<void>> {
         dispatch(startupAttempted());
         try {
             await dispatch(loadStorage(USER_VALUES));
-            await dispatch(loadSession());
         } catch (error) {
             reportError(crashReporter, error);
             dispatch(startupFailed());
