@@ -18,7 +18,9 @@ class HealthSerializer(serializers.Serializer[Any]):
     status = serializers.CharField()
 
 
-def validate_body(request: Request, serializer_class: type[serializers.Serializer[Any]], *, partial: bool = False) -> dict[str, Any]:
+def validate_body(
+    request: Request, serializer_class: type[serializers.Serializer[Any]], *, partial: bool = False
+) -> dict[str, Any]:
     """Return the body of `request` as validated by `serializer_class`, or raise ValidationError."""
     return _get_validated_data(serializer_class(data=request.data, partial=partial))
 
