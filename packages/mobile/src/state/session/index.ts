@@ -1,6 +1,5 @@
 export { SessionEndedError } from '../../services/api';
 export { addSessionListeners } from './listeners';
-export { loadSession } from './persistence';
 export { refreshProfile, updateProfile } from './profile';
 export { recoverAccount, requestRecoveryCode } from './recovery';
 export { getAccessToken, renewAccessToken, requestApi, requestList } from './requests';

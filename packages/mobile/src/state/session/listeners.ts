@@ -3,18 +3,12 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { appForegrounded, appStarted, connectionRestored } from '../lifecycle';
 import type { AppStartListening } from '../types';
 import { removeCredential } from './credentials';
-import { saveSession } from './persistence';
 import { refreshProfile } from './profile';
 import { selectCurrentUserId, selectDeviceUsers, selectSignedInUsers } from './selectors';
 import { profileEdited, signedOut } from './slice';
 
 /** The store reports an effect that rejects. A failed refresh leaves the profile's edits pending for the next one. */
 export function addSessionListeners(startListening: AppStartListening): void {
-    startListening({
-        predicate: (_a, state, old) => state.session !== old.session,
-        effect: (_a, api) => api.dispatch(saveSession()),
-    });
-
     startListening({
         predicate: (_action, state, previousState) => selectCurrentUserId(state) !== selectCurrentUserId(previousState),
         effect: (_action, { extra, getState }) => extra.crashReporter.setUserId(selectCurrentUserId(getState())),
