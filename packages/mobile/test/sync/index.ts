@@ -1,0 +1,2 @@
+export * from './HeadlessPhone';
+export * from './logging';
