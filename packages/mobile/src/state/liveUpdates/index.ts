@@ -1,0 +1,3 @@
+export { ownerDataChanged } from './events';
+export { addLiveUpdateListeners } from './listeners';
+export { POLL_INTERVAL_MS } from './LiveConnection';
