@@ -24,7 +24,11 @@ export function GameActionsSheet({ game, onDismiss }: { game: Game; onDismiss: (
     return (
         <BottomSheet title={formatMatchup(game)} onDismiss={onDismiss}>
             <RowGroup>
-                <ListRow title="Edit details" leading={<Icon name="pencil-outline" color={colors.primary} />} onPress={openEditor} />
+                <ListRow
+                    title="Edit details"
+                    leading={<Icon name="pencil-outline" color={colors.primary} />}
+                    onPress={openEditor}
+                />
                 <ListRow
                     destructive
                     title="Delete game"

@@ -9,15 +9,22 @@ import { spacing, useAppTheme } from '../../styles';
 import { Icon, SecondaryText } from '../common';
 import { DateTile } from './GameTiles';
 
-/** The date and matchup at the top of a game's card. Pressing it opens the game. */
-export function GameHeading({ game, description }: { game: Game; description: string }): ReactElement {
+interface GameHeadingProps {
+    game: Game;
+    description: string;
+    /** Defaults to opening the game. */
+    onPress?: () => void;
+}
+
+/** The date and matchup at the top of a game's card. */
+export function GameHeading({
+    game,
+    description,
+    onPress = () => router.navigate(`/game/${game.id}`),
+}: GameHeadingProps): ReactElement {
     const { colors } = useAppTheme();
     return (
-        <Pressable
-            role="button"
-            onPress={() => router.navigate(`/game/${game.id}`)}
-            style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
-        >
+        <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.heading, pressed && styles.pressed]}>
             <DateTile date={game.startAt} size={52} />
             <View style={styles.text}>
                 <Text variant="titleMedium" numberOfLines={2}>

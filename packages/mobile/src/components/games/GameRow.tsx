@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { formatMatchup, formatRelativeDateTime, RESULT_LABELS } from '../../formatting';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { Figure, ListRow } from '../common';
-import { describeFinalGame, formatSaveCount } from './gameDescriptions';
+import { describeFinalGame, describeSaves } from './gameDescriptions';
 import { DateTile, ResultTile } from './GameTiles';
 import { LiveChip } from './LiveChip';
 
@@ -47,7 +47,7 @@ function UnfinishedGameRow({ game, onPress }: GameRowProps): ReactElement {
         return <ListRow {...rowProps} description={formatRelativeDateTime(game.startAt, now)} />;
     }
     if (isGameStale(game, now)) {
-        return <ListRow {...rowProps} description={`Not finished · ${formatSaveCount(game)}`} />;
+        return <ListRow {...rowProps} description={`Not finished · ${describeSaves(game)}`} />;
     }
-    return <ListRow {...rowProps} description={formatSaveCount(game)} trailing={<LiveChip />} />;
+    return <ListRow {...rowProps} description={describeSaves(game)} trailing={<LiveChip />} />;
 }

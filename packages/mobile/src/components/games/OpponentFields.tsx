@@ -34,7 +34,12 @@ export function OpponentFields(): ReactElement {
                 control={control}
                 name="homeAway"
                 render={({ field }) => (
-                    <SegmentedControl label="Home or away" options={HOME_AWAY_OPTIONS} value={field.value} onChange={field.onChange} />
+                    <SegmentedControl
+                        label="Home or away"
+                        options={HOME_AWAY_OPTIONS}
+                        value={field.value}
+                        onChange={field.onChange}
+                    />
                 )}
             />
         </>

@@ -1,23 +1,21 @@
 import type { Game } from '@creasebook/shared';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { useStartGame } from '../../hooks/useStartGame';
 import { useSubmitOnce } from '../../hooks/useSubmitOnce';
-import { AppButton, type ButtonVariant } from '../common';
+import { AppButton } from '../common';
 
-interface StartGameButtonProps {
+interface StartGameButtonProps extends Omit<ComponentProps<typeof AppButton>, 'onPress'> {
     game: Game;
-    label: string;
-    variant: ButtonVariant;
     onStarted: () => void;
 }
 
-export function StartGameButton({ game, label, variant, onStarted }: StartGameButtonProps): ReactElement {
+export function StartGameButton({ game, onStarted, ...buttonProps }: StartGameButtonProps): ReactElement {
     const startGame = useStartGame();
     const { submit } = useSubmitOnce(async () => {
         if (await startGame(game)) {
             onStarted();
         }
     });
-    return <AppButton variant={variant} icon="play" label={label} onPress={submit} />;
+    return <AppButton icon="play" {...buttonProps} onPress={submit} />;
 }

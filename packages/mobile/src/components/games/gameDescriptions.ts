@@ -1,6 +1,7 @@
 import { type Game, type GameFormat, isShutout, type ShotTotals } from '@creasebook/shared';
 import moment from 'moment';
 
+import { formatSaveCount } from '../../charts';
 import { formatDate, formatMonthDay } from '../../formatting';
 
 /** "Jan 9", or "Jan 9, 2025" for a date that is at least a year from now. */
@@ -9,8 +10,8 @@ export function formatGameDate(startAt: string): string {
 }
 
 /** "24 of 28" or "No shots" */
-export function formatSaveCount({ saves, shots }: ShotTotals): string {
-    return shots === 0 ? 'No shots' : `${saves} of ${shots}`;
+export function describeSaves(totals: ShotTotals): string {
+    return totals.shots === 0 ? 'No shots' : formatSaveCount(totals);
 }
 
 /** "3 × 15 min" */
@@ -20,6 +21,6 @@ export function formatGameFormat({ periodCount, periodLengthMin }: GameFormat): 
 
 /** "Jan 9 · 27 of 27 · Shutout" */
 export function describeFinalGame(game: Game): string {
-    const description = `${formatGameDate(game.startAt)} · ${formatSaveCount(game)}`;
+    const description = `${formatGameDate(game.startAt)} · ${describeSaves(game)}`;
     return isShutout(game) ? `${description} · Shutout` : description;
 }

@@ -5,6 +5,7 @@ export * from './gameDescriptions';
 export * from './GameFormatFields';
 export * from './gameFormatSchema';
 export * from './gameFormSchema';
+export * from './GameFormScreen';
 export * from './GameHeading';
 export * from './GameListScreen';
 export * from './GameRow';

@@ -18,7 +18,11 @@ export const seasonFormSchema = z
         path: ['endDate'],
         error: 'The end date must be after the start date',
     })
-    .transform(({ name, startDate, endDate }) => ({ name, startDate: toCalendarDate(startDate), endDate: toCalendarDate(endDate) }));
+    .transform(({ name, startDate, endDate }) => ({
+        name,
+        startDate: toCalendarDate(startDate),
+        endDate: toCalendarDate(endDate),
+    }));
 
 export type SeasonFormValues = z.input<typeof seasonFormSchema>;
 

@@ -1,0 +1,1 @@
+export { EditGameScreen as default } from '../../../../../src/screens/games/EditGameScreen';

@@ -1,0 +1,1 @@
+export { LogGameNowScreen as default } from '../../../../src/screens/games/LogGameNowScreen';

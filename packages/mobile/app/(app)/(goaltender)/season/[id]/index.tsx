@@ -1,0 +1,1 @@
+export { SeasonScreen as default } from '../../../../../src/screens/seasons/SeasonScreen';

@@ -1,0 +1,3 @@
+export * from './FirstSeasonPrompt';
+export * from './GameActions';
+export * from './RecentGames';
