@@ -1,0 +1,1 @@
+export { ViewerGamesScreen as default } from '../../../../../src/screens/viewer/ViewerGamesScreen';

@@ -1,0 +1,1 @@
+export { ViewerHomeScreen as default } from '../../../src/screens/viewer/ViewerHomeScreen';

@@ -1,0 +1,7 @@
+export * from './InviteCard';
+export * from './InviteSheet';
+export * from './inviteText';
+export * from './ShareLinkLoader';
+export * from './ShareLinkRow';
+export * from './shareLinks';
+export * from './useInviteActions';

@@ -1,0 +1,31 @@
+import type { ShareLink } from '@creasebook/shared';
+import * as Clipboard from 'expo-clipboard';
+
+import { createInviteMessage } from './inviteText';
+import { useServices } from '../../hooks/useServices';
+import { reportError } from '../../services/crashReporting/reportError';
+import { showToast } from '../common';
+
+type InviteAction = (link: ShareLink) => Promise<void>;
+
+/** Neither action rejects: a failure is shown in a toast. */
+export function useInviteActions(): { copyCode: InviteAction; sendInvite: InviteAction } {
+    const { crashReporter, share } = useServices();
+
+    function showFailure(message: string, error: unknown): void {
+        reportError(crashReporter, error);
+        showToast(message, { icon: 'alert-circle-outline' });
+    }
+
+    return {
+        copyCode: (link) =>
+            Clipboard.setStringAsync(link.code).then(
+                () => showToast('Code copied'),
+                (error: unknown) => showFailure('Couldn’t copy the code. Try Send instead.', error)
+            ),
+        sendInvite: (link) =>
+            share
+                .shareText(createInviteMessage(link))
+                .catch((error: unknown) => showFailure('Couldn’t send the invite. Try Copy instead.', error)),
+    };
+}

@@ -1,0 +1,99 @@
+import { LIMITS } from '@creasebook/shared';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import OTPTextInput from 'react-native-otp-textinput';
+
+import { FIGURE_FONT_FAMILY, radius, spacing, useAppTheme } from '../../styles';
+
+interface CodeInputProps {
+    /** The input is uncontrolled. Change its `key` to show another value. */
+    defaultValue: string;
+    hasError: boolean;
+    onChange: (text: string) => void;
+    onPaste: (text: string) => void;
+}
+
+/** The library's default of one character a cell would truncate a paste. This fits the whole invite message. */
+const MAX_PASTE_LENGTH = 1_000;
+
+export function CodeInput({ defaultValue, hasError, onChange, onPaste }: CodeInputProps): ReactElement {
+    const { colors } = useAppTheme();
+    const otpInput = useRef<OTPTextInput>(null);
+    const joinedText = useRef(defaultValue);
+    const [isFocused, setIsFocused] = useState(false);
+    const idleColor = hasError ? colors.error : colors.outline;
+
+    function detectPaste(cellText: string): void {
+        if (cellText.length >= LIMITS.inviteCodeLength) {
+            onPaste(cellText);
+        }
+    }
+
+    function handleCellChange(cellText: string): void {
+        if (cellText.length >= LIMITS.inviteCodeLength) {
+            return;
+        }
+        const text = joinedText.current.slice(0, LIMITS.inviteCodeLength);
+        if (cellText.length > 1) {
+            otpInput.current?.setValue(text);
+        }
+        onChange(text);
+    }
+
+    /** Replaces the library's handler, which throws on Backspace in a cell whose predecessor was never filled. */
+    function handleKeyPress({ nativeEvent }: TextInputKeyPressEvent): void {
+        const focusedIndex = otpInput.current?.inputs.findIndex((input) => input.isFocused()) ?? -1;
+        if (nativeEvent.key !== 'Backspace' || focusedIndex < joinedText.current.length) {
+            return;
+        }
+        const text = joinedText.current.slice(0, -1);
+        if (text === '') {
+            otpInput.current?.clear();
+        } else {
+            otpInput.current?.setValue(text);
+        }
+        onChange(text);
+    }
+
+    return (
+        <OTPTextInput
+            ref={otpInput}
+            aria-label="Invite code character"
+            inputCount={LIMITS.inviteCodeLength}
+            defaultValue={defaultValue}
+            maxLength={MAX_PASTE_LENGTH}
+            keyboardType="default"
+            autoCapitalize="characters"
+            autoComplete="off"
+            allowFontScaling={false}
+            tintColor={isFocused ? colors.primary : idleColor}
+            offTintColor={idleColor}
+            containerStyle={styles.cells}
+            textInputStyle={StyleSheet.flatten([styles.cell, { color: colors.onSurface }])}
+            handleTextChange={(text) => (joinedText.current = text)}
+            handleCellTextChange={handleCellChange}
+            // The library's own callbacks drop any text that has a space or a hyphen.
+            onChange={(event) => detectPaste(event.nativeEvent.text)}
+            onKeyPress={handleKeyPress}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    cells: { justifyContent: 'center', gap: spacing.xs },
+    cell: {
+        flex: 1,
+        minWidth: 0,
+        height: 56,
+        margin: 0,
+        padding: 0,
+        borderWidth: 1.5,
+        borderBottomWidth: 1.5,
+        borderRadius: radius.control,
+        fontFamily: FIGURE_FONT_FAMILY,
+        fontWeight: 'normal',
+        fontSize: 30,
+    },
+});
