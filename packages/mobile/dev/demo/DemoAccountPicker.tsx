@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DEMO_ACCOUNTS, type DemoAccount } from './demoAccounts';
 import { BottomSheet, HeaderButton, ListRow, RowGroup, showToast } from '../../src/components/common';
 import { useAppDispatch, useAppSelector } from '../../src/state/hooks';
 import { selectSessionStatus, signInWithSecret } from '../../src/state/session';
 import { brandColors, radius, spacing } from '../../src/styles';
-import { DEMO_ACCOUNTS, type DemoAccount } from './demoAccounts';
 
 /** A button in the top right corner, shown only while signed out, that signs in to a seeded account. */
 export function DemoAccountPicker(): ReactElement | null {

@@ -1,7 +1,7 @@
 import { clamp, round } from 'es-toolkit';
 
-import type { ShotEvent } from '../domain/types';
 import type { Point, Rectangle, Size } from './geometry';
+import type { ShotEvent } from '../domain/types';
 
 /** Rink dimensions in feet. Y grows toward the goaltender's end boards; the far end mirrors the own end. */
 export const RINK = {

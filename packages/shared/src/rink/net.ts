@@ -1,5 +1,5 @@
-import type { CatchingHand, NetZone } from '../domain/types';
 import type { Rectangle } from './geometry';
+import type { CatchingHand, NetZone } from '../domain/types';
 
 /** The goal mouth in inches, as the shooter sees it. The origin is the top of the left post. */
 export const NET = { width: 72, height: 48 } as const;

@@ -2,7 +2,7 @@ import { PERIODS, SHOT_TYPES } from '../domain/constants';
 import { getRegulationPeriods } from '../domain/games';
 import type { GameWithShots, NetZone, Period, ShotEvent, ShotTotals, ShotType } from '../domain/types';
 import { hasLocation } from '../rink/coordinates';
-import { DANGER_ZONES, getDangerZone, type DangerZone } from '../rink/dangerZones';
+import { DANGER_ZONES, type DangerZone, getDangerZone } from '../rink/dangerZones';
 
 export interface KeyedTotals<Key> extends ShotTotals {
     key: Key;

@@ -1,10 +1,10 @@
 import { partition, range, sumBy } from 'es-toolkit';
 
+import { calculateTotalsByKey } from './breakdowns';
 import type { GameWithShots, ShotTotals } from '../domain/types';
 import { hasLocation, type RinkView } from '../rink/coordinates';
 import type { Point, Rectangle } from '../rink/geometry';
 import { CELL_COUNT, getCellBounds, getCellIndex, getCellLabelCenter, isCellInView } from '../rink/grid';
-import { calculateTotalsByKey } from './breakdowns';
 
 /** The number of colours in the heat scale. */
 const HEAT_LEVEL_COUNT = 6;

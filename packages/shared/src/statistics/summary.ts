@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
+import { calculateGoalsAgainstAverage } from './rates';
+import { sumShotTotals } from './totals';
 import { GAME_RESULTS } from '../domain/constants';
 import { isShutout } from '../domain/games';
 import type { Game, GameResult, ShotTotals } from '../domain/types';
-import { calculateGoalsAgainstAverage } from './rates';
-import { sumShotTotals } from './totals';
 
 export type TeamRecord = Record<GameResult, number>;
 

@@ -1,5 +1,5 @@
-import type { GameWithShots, ShotTotals } from '../domain/types';
 import { sumShotTotals } from './totals';
+import type { GameWithShots, ShotTotals } from '../domain/types';
 
 export const ROLLING_GAME_COUNT = 5;
 

@@ -1,0 +1,68 @@
+import { calculateTrend, type GameWithShots, summarizeGames } from '@creasebook/shared';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ResponsiveColumns } from './ResponsiveColumns';
+import { SummaryTiles } from './SummaryTiles';
+import { TrendCard } from './TrendCard';
+import { TrendHeadline } from './TrendHeadline';
+import { formatCount } from '../../formatting';
+import { Card, RowGroup, SecondaryText } from '../common';
+import { GameRow } from '../games';
+
+function getTrendNote(pointCount: number, gameCount: number): string | null {
+    if (gameCount > pointCount) {
+        return `Not shown: ${formatCount(gameCount - pointCount, 'game')} with no shots.`;
+    }
+    return pointCount === 1 ? 'The trend line starts with the second game.' : null;
+}
+
+export function TrendTab({ games, footer }: { games: readonly GameWithShots[]; footer: ReactNode }): ReactElement {
+    const points = useMemo(() => calculateTrend(games), [games]);
+    const summary = useMemo(() => summarizeGames(games), [games]);
+    const [selectedGameId, setSelectedGameId] = useState<string>();
+    const selectedPoint = points.find((point) => point.game.id === selectedGameId) ?? points.at(-1);
+    const note = getTrendNote(points.length, games.length);
+
+    const chart = selectedPoint ? (
+        <>
+            <TrendCard
+                points={points}
+                totals={summary}
+                selectedIndex={points.indexOf(selectedPoint)}
+                onSelectIndex={(index) => setSelectedGameId(points[index]?.game.id)}
+            />
+            {note !== null && (
+                <SecondaryText variant="bodySmall" style={styles.note}>
+                    {note}
+                </SecondaryText>
+            )}
+        </>
+    ) : (
+        <Card>
+            <TrendHeadline totals={summary} />
+            <SecondaryText>No shots yet. The trend starts with the first game that has a shot on goal.</SecondaryText>
+        </Card>
+    );
+
+    return (
+        <ResponsiveColumns
+            primary={chart}
+            secondary={
+                <>
+                    {selectedPoint && (
+                        <RowGroup>
+                            <GameRow game={selectedPoint.game} />
+                        </RowGroup>
+                    )}
+                    <SummaryTiles summary={summary} />
+                    {footer}
+                </>
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    note: { textAlign: 'center' },
+});
