@@ -1,11 +1,12 @@
-import { formatSavePercentage, type GameWithShots } from '@creasebook/shared';
+import type { GameWithShots } from '@creasebook/shared';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { formatMatchup, PERIOD_LABELS } from '../../formatting';
 import { brandColors, spacing } from '../../styles';
-import { Card, ScoreboardFigures, SecondaryText } from '../common';
+import { Card, SecondaryText } from '../common';
+import { GameFigures } from './GameFigures';
 import { LiveChip } from './LiveChip';
 
 interface LiveGameCardProps extends PropsWithChildren {
@@ -29,15 +30,7 @@ export function LiveGameCard({ title, game, children }: LiveGameCardProps): Reac
                 </View>
                 <LiveChip />
             </View>
-            <ScoreboardFigures
-                size={36}
-                figures={[
-                    { label: 'Shots', value: game.shots },
-                    { label: 'Saves', value: game.saves },
-                    { label: 'GA', value: game.goalsAgainst },
-                    { label: 'Save %', value: formatSavePercentage(game.saves, game.shots), isAccent: true },
-                ]}
-            />
+            <GameFigures totals={game} size={36} />
             {children}
         </Card>
     );

@@ -2,6 +2,7 @@ export * from './EditableGameRow';
 export * from './FieldRow';
 export * from './gameDefaults';
 export * from './gameDescriptions';
+export * from './GameFigures';
 export * from './GameFormatFields';
 export * from './gameFormatSchema';
 export * from './gameFormSchema';
