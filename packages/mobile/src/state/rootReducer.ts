@@ -4,6 +4,7 @@ import { persistenceReducer } from './persistence';
 import { preferencesReducer } from './preferences';
 import { recordsReducer } from './records';
 import { sessionReducer } from './session';
+import { sharingReducer } from './sharing';
 import { startupReducer } from './startup';
 import { syncReducer } from './sync';
 
@@ -12,6 +13,7 @@ export const rootReducer = combineReducers({
     preferences: preferencesReducer,
     records: recordsReducer,
     session: sessionReducer,
+    sharing: sharingReducer,
     startup: startupReducer,
     sync: syncReducer,
 });

@@ -1,9 +1,11 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { addAccountListeners } from './account';
+import { addLiveUpdateListeners } from './liveUpdates';
 import { addPersistenceListeners } from './persistence';
 import { rootReducer } from './rootReducer';
 import { addSessionListeners } from './session';
+import { addSharingListeners } from './sharing';
 import { addSyncListeners } from './sync';
 import type { AppDispatch, AppStore, RootState } from './types';
 import { USER_VALUES } from './userValues';
@@ -17,8 +19,10 @@ export function createAppStore(services: Services): AppStore {
     });
 
     addAccountListeners(startListening);
+    addLiveUpdateListeners(startListening);
     addPersistenceListeners(startListening, USER_VALUES);
     addSessionListeners(startListening);
+    addSharingListeners(startListening);
     addSyncListeners(startListening);
 
     return configureStore({

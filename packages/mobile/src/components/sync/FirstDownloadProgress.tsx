@@ -12,7 +12,7 @@ export function FirstDownloadProgress({ ownerId }: { ownerId: string }): ReactEl
     const dispatch = useAppDispatch();
     const userId = useCurrentUser().id;
     const status = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId));
-    const gameCount = useAppSelector((state) => selectGames(state, ownerId).length);
+    const gameCount = useAppSelector((state) => (status === 'downloading' ? selectGames(state, ownerId).length : 0));
     if (status === 'complete') {
         return null;
     }

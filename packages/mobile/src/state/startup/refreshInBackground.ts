@@ -1,4 +1,5 @@
 import { flushStorage } from '../persistence';
+import { refreshAllShareLinks } from '../sharing';
 import { syncAllProfiles } from '../sync';
 import type { AppThunk } from '../types';
 import { selectStartupStatus } from './selectors';
@@ -11,7 +12,7 @@ export function refreshInBackground(): AppThunk<Promise<void>> {
         if (selectStartupStatus(getState()) !== 'ready') {
             return;
         }
-        await dispatch(syncAllProfiles());
+        await Promise.all([dispatch(syncAllProfiles()), dispatch(refreshAllShareLinks())]);
         await dispatch(flushStorage());
     };
 }
