@@ -49,6 +49,11 @@ module.exports = defineConfig([
         },
     },
     {
+        // Playwright requires a fixture's first parameter to be a destructuring pattern, even an empty one.
+        files: ['e2e/**'],
+        rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+    },
+    {
         files: ['**/*.{ts,tsx}'],
         rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },

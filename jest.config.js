@@ -37,7 +37,7 @@ module.exports = {
             displayName: 'node',
             roots: ['<rootDir>/packages'],
             testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
-            transform: { '\\.[jt]sx?$': babelTransform },
+            transform: { '\\.(mjs|[jt]sx?)$': babelTransform },
             transformIgnorePatterns,
         },
         createNativeProject('ios'),

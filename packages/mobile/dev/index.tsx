@@ -6,6 +6,7 @@ import { AppRoot } from '../src/AppRoot';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { exposeTestHandle } from './browser/testHandle';
 import { createPhoneServices } from './createPhoneServices';
+import { DemoAccountPicker } from './demo/DemoAccountPicker';
 import { FakeCrashReporter } from './fakes/FakeCrashReporter';
 import { FakePushService } from './fakes/FakePushService';
 import { showToast } from '../src/components/common';
@@ -29,7 +30,11 @@ if (isBrowser) {
 }
 
 function DevApp(): ReactElement {
-    return <AppRoot services={services} store={store} />;
+    return (
+        <AppRoot services={services} store={store}>
+            <DemoAccountPicker />
+        </AppRoot>
+    );
 }
 
 registerRootComponent(DevApp);

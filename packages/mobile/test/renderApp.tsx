@@ -66,7 +66,7 @@ export async function restartApp(phone: TestPhone, { url }: Pick<RenderOptions, 
     return renderApp(phone, { url });
 }
 
-export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'tab', name: string | RegExp) {
+export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab', name: string | RegExp) {
     fireEvent.press(screen.getByRole(role, { name }));
     await advanceTime();
 }

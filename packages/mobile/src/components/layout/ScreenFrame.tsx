@@ -6,13 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getColumnStyle } from './columnStyle';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { spacing, useAppTheme } from '../../styles';
+import { SyncBanner } from '../sync';
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
     /** Controls pinned below the body and above the keyboard. */
     footer?: ReactNode;
     /** A button over the bottom right corner of the body. */
     floatingAction?: ReactNode;
-    /** Set by a screen that positions the sync banner itself. */
+    /** Omits the offline and storage banner, for a screen that shows no records. */
     hideSyncBanner?: boolean;
 }
 
@@ -37,6 +38,7 @@ export function ScreenFrame({
             style={[styles.fill, { backgroundColor: colors.background }]}
         >
             <ScreenHeader {...headerProps} />
+            {!hideSyncBanner && <SyncBanner />}
             <View style={styles.fill}>
                 {children}
                 {floatingAction ? <View style={styles.floatingAction}>{floatingAction}</View> : null}
