@@ -1,5 +1,6 @@
-import { create as createAxios } from 'axios';
 import { randomBytes } from 'node:crypto';
+
+import { create as createAxios } from 'axios';
 
 import { FakeNetwork, InMemoryServer } from '../server';
 

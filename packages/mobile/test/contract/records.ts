@@ -1,5 +1,6 @@
-import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
+
+import { range } from 'es-toolkit';
 
 import { createAccount } from './client';
 

@@ -26,6 +26,13 @@ describe('invites', () => {
         expect(Math.round((Date.parse(body.expiresAt) - Date.now()) / DAY_MS)).toBe(7);
     });
 
+    it('lists the newest link first', async () => {
+        const owner = await createAccount();
+        const [olderLink, newerLink] = [await createInvite(owner), await createInvite(owner)];
+
+        expect(await owner.listResults('/shares')).toEqual([newerLink, olderLink]);
+    });
+
     it('refuses the 51st open link', async () => {
         const owner = await createAccount();
         for (let requestCount = 0; requestCount < 50; requestCount += 1) {
@@ -77,6 +84,15 @@ describe('POST /shares/redeem', () => {
         await owner.sendRequest(`DELETE /shares/${viewer.linkId}`);
 
         expect((await viewer.sendRequest('POST /shares/redeem', { code: viewer.code })).status).toBe(410);
+    });
+
+    it('returns 400 for a code of 5 characters', async () => {
+        const viewer = await createAccount('viewer');
+
+        expect(await viewer.sendRequest('POST /shares/redeem', { code: 'K7MQ4' })).toMatchObject({
+            status: 400,
+            body: { code: 'validation_failed' },
+        });
     });
 
     it('returns 404 for an unknown code', async () => {

@@ -1,5 +1,6 @@
-import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
+
+import { range } from 'es-toolkit';
 
 import { createAccount } from './client';
 import { buildGame, buildSaves, buildSeason, buildShot, createOwnerWithGame, LATER_TIME } from './records';
@@ -90,6 +91,14 @@ describe('rejections', () => {
             games: [{ shots: 2 }],
             rejections: [{ type: 'shot', id: invalidShot.id, code: 'validation_failed', fields: { x: [expect.any(String)] } }],
         });
+    });
+
+    it.each([{ netZone: 'five_hole' }, { x: null }])('rejects a save with the fields %j', async (fields) => {
+        const { owner, game } = await createOwnerWithGame();
+
+        const { rejections } = await owner.syncRecords({ shots: [buildShot(game.id, fields)] });
+
+        expect(rejections).toMatchObject([{ code: 'validation_failed' }]);
     });
 
     it('reports parent_missing for a game in an unknown season', async () => {

@@ -113,6 +113,11 @@ export class FakeNetwork {
         this.sockets.forEach((socket) => socket.dropConnection());
     }
 
+    /** Cancels the faults that no request has matched yet. */
+    clearFaults(): void {
+        this.faults = [];
+    }
+
     /** The server handles the request, and the phone sees a network error. */
     loseNextResponse(route: string): void {
         this.faults.push({

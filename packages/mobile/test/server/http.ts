@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-const LIST_PAGE_SIZE = 100;
+const LIST_PAGE_SIZE = 500;
 
 export type FieldErrors = Record<string, string[]>;
 

@@ -1,12 +1,9 @@
+import { GAME_STATUSES, LIMITS } from '@creasebook/shared';
 import { pick } from 'es-toolkit';
 
 import { createValidationError, HttpError } from './http';
 import { type GameRow, type InMemoryDatabase, listOwnedRows } from './InMemoryDatabase';
-import { GAME_STATUSES, type GameInput, type RecordType, type SeasonInput, type ShotInput } from './schemas';
-
-const MAX_SEASON_COUNT = 200;
-const MAX_GAME_COUNT = 10_000;
-const MAX_SHOT_COUNT = 300;
+import { type GameInput, type RecordType, type SeasonInput, type ShotInput } from './schemas';
 
 function hasTombstone(database: InMemoryDatabase, ownerId: string, type: RecordType, id: string): boolean {
     return database.tombstonesByKey.has(`${ownerId}/${type}/${id}`);
@@ -34,7 +31,11 @@ export function mergeSeason(database: InMemoryDatabase, ownerId: string, season:
     const storedRow = database.seasons.get(season.id);
     rejectForeignRow(storedRow, ownerId, season.id);
     rejectUnless(!hasTombstone(database, ownerId, 'season', season.id), 'record_deleted', season.id);
-    rejectUnless(storedRow || listOwnedRows(database.seasons, ownerId).length < MAX_SEASON_COUNT, 'limit_exceeded', season.id);
+    rejectUnless(
+        storedRow || listOwnedRows(database.seasons, ownerId).length < LIMITS.maxSeasonsPerAccount,
+        'limit_exceeded',
+        season.id
+    );
     if (!storedRow || season.updatedAt > storedRow.fields.updatedAt) {
         database.seasons.set(season.id, { ownerId, fields: season, revision: database.incrementRevision(ownerId) });
     }
@@ -70,7 +71,7 @@ export function mergeGame(database: InMemoryDatabase, ownerId: string, game: Gam
         updateGameRow(database, storedRow, game);
         return;
     }
-    rejectUnless(listOwnedRows(database.games, ownerId).length < MAX_GAME_COUNT, 'limit_exceeded', game.id);
+    rejectUnless(listOwnedRows(database.games, ownerId).length < LIMITS.maxGamesPerAccount, 'limit_exceeded', game.id);
     const revision = database.incrementRevision(ownerId);
     database.games.set(game.id, { ownerId, fields: game, revision, statusUpdatedAt: game.updatedAt, shots: new Map() });
 }
@@ -86,7 +87,7 @@ export function mergeShot(database: InMemoryDatabase, ownerId: string, shot: Sho
     rejectUnless(!hasTombstone(database, ownerId, 'game', shot.gameId), 'parent_deleted', shot.id);
     rejectUnless(!hasTombstone(database, ownerId, 'shot', shot.id), 'record_deleted', shot.id);
     rejectUnless(gameRow, 'parent_missing', shot.id);
-    rejectUnless(storedRow || gameRow.shots.size < MAX_SHOT_COUNT, 'limit_exceeded', shot.id);
+    rejectUnless(storedRow || gameRow.shots.size < LIMITS.maxShotsPerGame, 'limit_exceeded', shot.id);
     if (!storedRow || shot.updatedAt > storedRow.fields.updatedAt) {
         database.shots.set(shot.id, { ownerId, fields: shot });
         gameRow.shots.set(shot.id, shot);

@@ -1,3 +1,17 @@
+import {
+    CATCHING_HANDS,
+    GAME_RESULTS,
+    GAME_STATUSES,
+    HOME_AWAY_VALUES,
+    NET_ZONES,
+    OUTCOMES,
+    PERIOD_COUNTS,
+    PERIODS,
+    RELATIONS,
+    REMINDER_LEAD_HOURS,
+    ROLES,
+    SHOT_TYPES,
+} from '@creasebook/shared';
 import { round } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -20,19 +34,17 @@ const coordinateSchema = z
     .transform((value) => round(value, 4))
     .nullable();
 
-export const GAME_STATUSES = ['scheduled', 'live', 'final'] as const;
-
-export const profileSchema = z.object({ displayName: nameSchema, role: z.enum(['goaltender', 'viewer']) });
+export const profileSchema = z.object({ displayName: nameSchema, role: z.enum(ROLES) });
 
 export const userFieldsSchema = z.object({
     displayName: nameSchema,
     pushEnabled: z.boolean(),
-    reminderLeadHours: z.literal([0, 1, 3, 24]),
+    reminderLeadHours: z.literal(REMINDER_LEAD_HOURS),
     achievementAlerts: z.boolean(),
-    catchingHand: z.enum(['left', 'right']),
+    catchingHand: z.enum(CATCHING_HANDS),
 });
 
-export const relationSchema = z.enum(['parent', 'coach', 'trainer']);
+export const relationSchema = z.enum(RELATIONS);
 
 export const seasonSchema = z
     .object({
@@ -51,11 +63,11 @@ export const gameSchema = z
         seasonId: idSchema,
         opponent: nameSchema,
         startAt: timeSchema,
-        homeAway: z.enum(['home', 'away']),
+        homeAway: z.enum(HOME_AWAY_VALUES),
         periodLengthMin: z.int().min(1).max(30).default(15),
-        periodCount: z.literal([2, 3]).default(3),
+        periodCount: z.literal(PERIOD_COUNTS).default(3),
         status: z.enum(GAME_STATUSES).default('scheduled'),
-        result: z.enum(['win', 'loss', 'tie', 'otl']).nullable().default(null),
+        result: z.enum(GAME_RESULTS).nullable().default(null),
         minutesPlayed: z.number().min(0).max(240).nullable().default(null),
         updatedAt: timeSchema,
     })
@@ -69,20 +81,18 @@ export const shotSchema = z
     .object({
         id: idSchema,
         gameId: idSchema,
-        period: z.enum(['1', '2', '3', 'OT']),
+        period: z.enum(PERIODS),
         x: coordinateSchema,
         y: coordinateSchema,
-        outcome: z.enum(['save', 'goal']),
-        shotType: z
-            .enum(['wrist', 'slap', 'snap', 'backhand', 'deflection', 'rebound', 'breakaway', 'penalty_shot'])
-            .nullable()
-            .default(null),
-        netZone: z.enum(['glove_high', 'glove_low', 'blocker_high', 'blocker_low', 'five_hole']).nullable().default(null),
+        outcome: z.enum(OUTCOMES),
+        shotType: z.enum(SHOT_TYPES).nullable().default(null),
+        netZone: z.enum(NET_ZONES).nullable().default(null),
         deviceId: idSchema.nullable().default(null),
         createdAt: timeSchema,
         updatedAt: timeSchema,
     })
-    .refine((shot) => (shot.x === null) === (shot.y === null), { path: ['x'], error: 'x and y must both be null or both be set.' });
+    .refine((shot) => (shot.x === null) === (shot.y === null), { path: ['x'], error: 'x and y must both be null or both be set.' })
+    .refine((shot) => shot.netZone === null || shot.outcome === 'goal', { path: ['netZone'], error: 'Only a goal has netZone.' });
 
 export const deletionSchema = z.object({
     type: z.enum(['season', 'game', 'shot']),

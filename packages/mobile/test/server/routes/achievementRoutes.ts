@@ -23,7 +23,10 @@ export const achievementRoutes: Routes = {
     'GET /alerts': ({ database, request, user }) => {
         const results = [...database.alertsByKey.values()]
             .filter((alert) => alert.recipientId === user.id && isAlertCurrent(database, alert))
-            .map((alert) => ({ ...omit(alert, ['recipientId', 'isWithdrawn']), ownerName: database.users.get(alert.ownerId)?.displayName }));
-        return createListResponse(request, results);
+            .map((alert) => ({
+                ...omit(alert, ['recipientId', 'isWithdrawn']),
+                ownerName: database.users.get(alert.ownerId)?.displayName,
+            }));
+        return createListResponse(request, results.reverse());
     },
 };

@@ -12,6 +12,11 @@ const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const MAX_OPEN_LINK_COUNT = 50;
 const MAX_FAILED_REDEMPTION_COUNT = 10;
 
+const codeSchema = z
+    .string()
+    .transform((code) => code.replace(/[\s-]/g, '').toUpperCase())
+    .pipe(z.string().length(6));
+
 /** Codes follow a sequence, so that tests are deterministic. */
 function createCode(sequenceNumber: number): string {
     const digits = [...sequenceNumber.toString(CODE_ALPHABET.length).padStart(3, '0')];
@@ -87,13 +92,13 @@ export const sharingRoutes: Routes = {
 
     'GET /shares': ({ database, request, user }) => {
         const links = [...database.shareLinks.values()].filter((link) => link.ownerId === user.id || isActiveFor(link, user));
-        const results = links.map((link) => serializeLink(database, link));
+        const results = links.map((link) => serializeLink(database, link)).reverse();
         return createListResponse(request, results);
     },
 
     'POST /shares/redeem': ({ database, request, user }) => {
-        const { code } = parseInput(z.object({ code: z.string().min(1) }), request.body);
-        const link = redeemCode(database, user, code.replace(/[\s-]/g, '').toUpperCase());
+        const { code } = parseInput(z.object({ code: codeSchema }), request.body);
+        const link = redeemCode(database, user, code);
         return { status: 200, body: serializeLink(database, link) };
     },
 
