@@ -3,9 +3,11 @@ export type BadgeFamily = 'shutout' | 'save_streak' | 'career_saves' | 'games_pl
 
 export type BadgeTier = 'bronze' | 'silver' | 'gold';
 
+export const SHUTOUT_BADGE = { key: 'shutout', family: 'shutout', threshold: 1, tier: 'gold' } as const;
+
 /** Every badge, in display order. A badge is earned when its family's figure reaches `threshold`. */
 export const BADGES = [
-    { key: 'shutout', family: 'shutout', threshold: 1, tier: 'gold' },
+    SHUTOUT_BADGE,
     { key: 'save_streak_10', family: 'save_streak', threshold: 10, tier: 'bronze' },
     { key: 'save_streak_25', family: 'save_streak', threshold: 25, tier: 'silver' },
     { key: 'save_streak_50', family: 'save_streak', threshold: 50, tier: 'gold' },
@@ -21,7 +23,3 @@ export const BADGES = [
 ] as const satisfies readonly { key: string; family: BadgeFamily; threshold: number; tier: BadgeTier }[];
 
 export type Badge = (typeof BADGES)[number];
-
-export function findBadge(key: string): Badge | undefined {
-    return BADGES.find((badge) => badge.key === key);
-}

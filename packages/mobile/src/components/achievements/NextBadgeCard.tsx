@@ -1,0 +1,53 @@
+import { findNextBadge } from '@creasebook/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+import { BadgeArt } from './BadgeArt';
+import { BadgeProgressBar } from './BadgeProgressBar';
+import { openBadge } from './openBadge';
+import { describeBadgeStatus, formatBadgeProgress, selectBadgeStatuses } from '../../state/achievements';
+import { useAppSelector } from '../../state/hooks';
+import { spacing } from '../../styles';
+import { RowGroup, SecondaryText } from '../common';
+
+/** The locked badge that `ownerId` is nearest to earning. Renders nothing once every badge is earned. */
+export function NextBadgeCard({ ownerId }: { ownerId: string }): ReactElement | null {
+    const status = useAppSelector((state) => findNextBadge(selectBadgeStatuses(state, ownerId)));
+    if (!status) {
+        return null;
+    }
+
+    return (
+        <RowGroup>
+            <TouchableRipple
+                role="button"
+                aria-label={`Next badge: ${describeBadgeStatus(status)}`}
+                onPress={() => openBadge({ ownerId, badgeKey: status.badge.key })}
+            >
+                <View style={styles.row}>
+                    <BadgeArt badge={status.badge} width={40} isLocked />
+                    <View style={styles.details}>
+                        <View style={styles.labels}>
+                            <Text variant="titleSmall">Next badge</Text>
+                            <SecondaryText>{formatBadgeProgress(status)}</SecondaryText>
+                        </View>
+                        <BadgeProgressBar status={status} />
+                    </View>
+                </View>
+            </TouchableRipple>
+        </RowGroup>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.md,
+    },
+    details: { flex: 1, gap: spacing.sm },
+    labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+});
