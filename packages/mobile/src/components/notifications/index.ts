@@ -1,0 +1,3 @@
+export { NotificationSettings } from './NotificationSettings';
+export { NotificationTapHandler } from './NotificationTapHandler';
+export { PermissionPrompt } from './PermissionPrompt';
