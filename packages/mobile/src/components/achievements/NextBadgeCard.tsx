@@ -6,14 +6,15 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { BadgeArt } from './BadgeArt';
 import { BadgeProgressBar } from './BadgeProgressBar';
 import { openBadge } from './openBadge';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { describeBadgeStatus, formatBadgeProgress, selectBadgeStatuses } from '../../state/achievements';
-import { useAppSelector } from '../../state/hooks';
+
 import { spacing } from '../../styles';
 import { RowGroup, SecondaryText } from '../common';
 
 /** The locked badge that `ownerId` is nearest to earning. Renders nothing once every badge is earned. */
 export function NextBadgeCard({ ownerId }: { ownerId: string }): ReactElement | null {
-    const status = useAppSelector((state) => findNextBadge(selectBadgeStatuses(state, ownerId)));
+    const status = useFocusedSelector((state) => findNextBadge(selectBadgeStatuses(state, ownerId)));
     if (!status) {
         return null;
     }
