@@ -6,6 +6,7 @@ from creasebook.accounts.authentication import get_request_user
 from creasebook.achievements.models import Achievement
 from creasebook.achievements.selectors import list_achievements
 from creasebook.achievements.serializers import AchievementSerializer
+from creasebook.common.serializers import validate_query
 from creasebook.sharing.serializers import OwnerQuerySerializer
 
 
@@ -14,6 +15,4 @@ class AchievementListView(ListAPIView[Achievement]):
     serializer_class = AchievementSerializer
 
     def get_queryset(self) -> QuerySet[Achievement]:
-        query = OwnerQuerySerializer(data=self.request.query_params, context={"request": self.request})
-        query.is_valid(raise_exception=True)
-        return list_achievements(user=get_request_user(self.request), **query.validated_data)
+        return list_achievements(user=get_request_user(self.request), **validate_query(self.request, OwnerQuerySerializer))

@@ -141,6 +141,3 @@ class Tombstone(models.Model):
 
     def __str__(self) -> str:
         return f"Tombstone of {self.record_type} {self.record_id}"
-
-
-AnyRecord = Season | Game | ShotEvent

@@ -1,10 +1,16 @@
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
+from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.contrib.postgres.aggregates import ArrayAgg, BoolOr
+from django.db.models import F, Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from creasebook.accounts.models import User
-from creasebook.games.models import AnyRecord, Game, Season, ShotEvent
+from creasebook.achievements.badges import FinalGame, PeriodShots
+from creasebook.games.choices import GameStatus, Outcome
+from creasebook.games.models import Game, Record, Season, ShotEvent
 from creasebook.sharing.selectors import require_read_access
 
 SEASON_ORDER = ("start_date", "id")
@@ -12,7 +18,7 @@ GAME_ORDER = ("start_at", "id")
 SHOT_ORDER = ("period", "created_at", "id")
 
 
-def get_record(*, user: User, model: type[AnyRecord], record_id: UUID) -> AnyRecord:
+def get_record(*, user: User, model: type[Record], record_id: UUID) -> Record:
     record = get_object_or_404(model, id=record_id)
     require_read_access(user=user, owner_id=record.owner_id)
     return record
@@ -32,3 +38,24 @@ def list_games(*, user: User, owner_id: UUID, season_id: UUID | None = None) -> 
 def list_shots(*, user: User, game_id: UUID) -> QuerySet[ShotEvent]:
     get_record(user=user, model=Game, record_id=game_id)
     return ShotEvent.objects.filter(game_id=game_id).order_by(*SHOT_ORDER)
+
+
+def list_final_games(owner_id: UUID) -> list[FinalGame]:
+    """Return the input of the badge rules in playing order, in two queries."""
+    periods = (
+        ShotEvent.objects.filter(owner_id=owner_id)
+        .values_list("game_id", "period")
+        .annotate(is_goal_by_shot=ArrayAgg(Q(outcome=Outcome.GOAL), order_by=SHOT_ORDER), has_unlocated_shot=BoolOr(Q(x=None)))
+        .order_by("game_id", "period")
+    )
+    periods_by_game_id: dict[UUID, list[PeriodShots]] = defaultdict(list)
+    for game_id, _, is_goal_by_shot, has_unlocated_shot in periods:
+        periods_by_game_id[game_id].append(PeriodShots(is_goal_by_shot, has_unlocated_shot))
+
+    games: Iterable[Mapping[str, Any]] = (
+        Game.objects.filter(owner_id=owner_id, status=GameStatus.FINAL)
+        .order_by(*GAME_ORDER)
+        .values("id", "start_at", "saves", "goals_against", "minutes_played")
+        .annotate(regulation_minutes=F("period_length_min") * F("period_count"))
+    )
+    return [FinalGame(**game, periods=periods_by_game_id[game["id"]]) for game in games]

@@ -12,33 +12,34 @@ from rest_framework.serializers import Serializer
 from rest_framework.viewsets import GenericViewSet
 
 from creasebook.accounts.authentication import get_request_user
+from creasebook.common.serializers import validate_body, validate_query
 from creasebook.games import selectors, serializers
-from creasebook.games.models import AnyRecord, Game, Season, ShotEvent
+from creasebook.games.models import Game, Record, Season, ShotEvent
 from creasebook.games.services.crud import create_record, delete_record, update_record
 from creasebook.sharing.serializers import OwnerQuerySerializer
 
 
 class RecordViewSet(ListModelMixin, GenericViewSet[Any]):
-    model: type[AnyRecord]
+    model: type[Record]
     query_serializer_class: type[Serializer[Any]]
     write_serializer_class: type[Serializer[Any]]
     list_records: Callable[..., QuerySet[Any]]
     lookup_value_converter = "uuid"
 
     def get_queryset(self) -> QuerySet[Any]:
-        query = self.query_serializer_class(data=self.request.query_params, context=self.get_serializer_context())
-        query.is_valid(raise_exception=True)
-        return self.list_records(user=get_request_user(self.request), **query.validated_data)
+        return self.list_records(user=get_request_user(self.request), **validate_query(self.request, self.query_serializer_class))
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return Response(self._serialize_record(pk))
 
     def create(self, request: Request) -> Response:
-        record_id = create_record(owner=get_request_user(request), model=self.model, fields=self._validate_body(partial=False))
+        fields = validate_body(request, self.write_serializer_class)
+        record_id = create_record(owner=get_request_user(request), model=self.model, fields=fields)
         return Response(self._serialize_record(record_id), status=status.HTTP_201_CREATED)
 
     def update(self, request: Request, pk: UUID, partial: bool = False) -> Response:
-        update_record(owner=get_request_user(request), model=self.model, record_id=pk, fields=self._validate_body(partial=partial))
+        fields = validate_body(request, self.write_serializer_class, partial=partial)
+        update_record(owner=get_request_user(request), model=self.model, record_id=pk, fields=fields)
         return Response(self._serialize_record(pk))
 
     def partial_update(self, request: Request, pk: UUID) -> Response:
@@ -47,11 +48,6 @@ class RecordViewSet(ListModelMixin, GenericViewSet[Any]):
     def destroy(self, request: Request, pk: UUID) -> Response:
         delete_record(owner=get_request_user(request), model=self.model, record_id=pk)
         return Response(status=status.HTTP_204_NO_CONTENT)
-
-    def _validate_body(self, *, partial: bool) -> dict[str, Any]:
-        body = self.write_serializer_class(data=self.request.data, partial=partial)
-        body.is_valid(raise_exception=True)
-        return dict(body.validated_data)
 
     def _serialize_record(self, record_id: UUID) -> Any:
         record = selectors.get_record(user=get_request_user(self.request), model=self.model, record_id=record_id)

@@ -88,7 +88,9 @@ class DeletionSerializer(serializers.Serializer[Any]):
 class RejectionSerializer(ApiErrorSerializer):
     type = fields.ChoiceField(RecordType.choices)
     id = serializers.CharField(help_text="Empty if the id of the item was not printable text.")
-    code = fields.ChoiceField(RejectionCode.choices)
+
+    def get_fields(self) -> dict[str, Any]:
+        return {**super().get_fields(), "code": fields.ChoiceField(RejectionCode.choices)}
 
     def to_representation(self, instance: Rejection) -> dict[str, Any]:
         rejection = {"type": instance.record_type, "id": instance.record_id, "code": instance.code, "message": instance.code.label}

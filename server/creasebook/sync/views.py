@@ -4,7 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from creasebook.accounts.authentication import get_request_user
-from creasebook.common.serializers import validate_body
+from creasebook.common.serializers import validate_body, validate_query
 from creasebook.sync import serializers
 from creasebook.sync.selectors import get_readable_change_page
 from creasebook.sync.services import sync_records
@@ -24,6 +24,5 @@ class ChangesView(APIView):
     @extend_schema(parameters=[serializers.ChangesQuerySerializer], responses=serializers.ChangesResponseSerializer)
     def get(self, request: Request) -> Response:
         """Download an owner's changes after cursor."""
-        query = serializers.ChangesQuerySerializer(data=request.query_params, context={"request": request})
-        query.is_valid(raise_exception=True)
-        return Response(get_readable_change_page(user=get_request_user(request), **query.validated_data))
+        query = validate_query(request, serializers.ChangesQuerySerializer)
+        return Response(get_readable_change_page(user=get_request_user(request), **query))

@@ -7,9 +7,11 @@ from django.db import IntegrityError, transaction
 from creasebook.accounts.models import User
 from creasebook.accounts.permissions import require_goaltender
 from creasebook.accounts.selectors import lock_user
+from creasebook.achievements.services import recalculate_achievements
 from creasebook.games.choices import RecordType
 from creasebook.games.models import Game, Tombstone
 from creasebook.games.rejections import FieldErrors, Rejection, RejectionCode
+from creasebook.games.selectors import list_final_games
 from creasebook.sharing.services import notify_owner_data_changed
 
 
@@ -65,6 +67,8 @@ def _run_transaction(owner_id: UUID, apply_changes: Callable[[ChangeSet], None])
     initial_revision = owner.revision
     changes = ChangeSet(owner)
     apply_changes(changes)
+    if changes.has_final_game_changes:
+        recalculate_achievements(owner, list_final_games(owner.id))
     if owner.revision != initial_revision:
         owner.save(update_fields=["revision"])
         notify_owner_data_changed(owner.id)

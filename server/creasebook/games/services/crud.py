@@ -13,7 +13,7 @@ from creasebook.accounts.models import User
 from creasebook.common.clock import get_current_time
 from creasebook.common.errors import ApiError, LimitExceededError, NoAccessError
 from creasebook.games.choices import GameStatus, RecordType
-from creasebook.games.models import AnyRecord, Game, Season, ShotEvent
+from creasebook.games.models import Game, Record, Season, ShotEvent
 from creasebook.games.rejections import Rejection, RejectionCode
 from creasebook.games.services.change_set import ChangeSet, commit_changes
 from creasebook.games.services.games import delete_games_unconditionally, save_games
@@ -27,12 +27,12 @@ class RecordDeletedError(ApiError):
     default_detail = RejectionCode.RECORD_DELETED.label
 
 
-def create_record(*, owner: User, model: type[AnyRecord], fields: dict[str, Any]) -> UUID:
+def create_record(*, owner: User, model: type[Record], fields: dict[str, Any]) -> UUID:
     """Create a record and return its id. If owner already has a record with the id in fields, that record stays unchanged."""
     record = model(owner=owner, updated_at=get_current_time(), **fields)
 
     def apply_changes(changes: ChangeSet) -> None:
-        if "id" in fields and model.objects.filter(owner=owner, id=record.id).exists():
+        if "id" in fields and model._default_manager.filter(owner=owner, id=record.id).exists():
             return
         if "created_at" not in fields:
             _set_created_at(record)
@@ -42,7 +42,7 @@ def create_record(*, owner: User, model: type[AnyRecord], fields: dict[str, Any]
     return record.id
 
 
-def update_record(*, owner: User, model: type[AnyRecord], record_id: UUID, fields: dict[str, Any]) -> None:
+def update_record(*, owner: User, model: type[Record], record_id: UUID, fields: dict[str, Any]) -> None:
     def apply_changes(changes: ChangeSet) -> None:
         record = _get_owned_record(owner, model, record_id)
         if isinstance(record, Game) and GameStatus.values.index(fields.get("status", record.status)) < record.status_index:
@@ -56,7 +56,7 @@ def update_record(*, owner: User, model: type[AnyRecord], record_id: UUID, field
     commit_changes(owner, apply_changes)
 
 
-def delete_record(*, owner: User, model: type[AnyRecord], record_id: UUID) -> None:
+def delete_record(*, owner: User, model: type[Record], record_id: UUID) -> None:
     """Delete the record and all its descendants."""
 
     def apply_changes(changes: ChangeSet) -> None:
@@ -72,7 +72,7 @@ def delete_record(*, owner: User, model: type[AnyRecord], record_id: UUID) -> No
     commit_changes(owner, apply_changes)
 
 
-def _get_owned_record(owner: User, model: type[AnyRecord], record_id: UUID) -> AnyRecord:
+def _get_owned_record(owner: User, model: type[Record], record_id: UUID) -> Record:
     record = get_object_or_404(model, id=record_id)
     if record.owner_id != owner.id:
         raise NoAccessError(f"Only its owner can change {record.record_type} {record_id}.")
@@ -83,7 +83,7 @@ def _get_timestamp_after(previous: datetime) -> datetime:
     return max(get_current_time(), previous + timedelta(milliseconds=1))
 
 
-def _set_created_at(record: AnyRecord) -> None:
+def _set_created_at(record: Record) -> None:
     match record:
         case Season():
             record.created_at = record.updated_at
@@ -92,7 +92,7 @@ def _set_created_at(record: AnyRecord) -> None:
             record.created_at = _get_timestamp_after(latest) if latest else record.updated_at
 
 
-def _save_record(changes: ChangeSet, record: AnyRecord) -> None:
+def _save_record(changes: ChangeSet, record: Record) -> None:
     match record:
         case Season():
             save_seasons(changes, [record])

@@ -3,6 +3,9 @@
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
 BASE_TIME = datetime(2026, 1, 10, 9, 0, tzinfo=UTC)
 FINAL_FIELDS = {"status": "final", "result": "win", "minutesPlayed": 45}
 
@@ -54,6 +57,7 @@ def build_shot(game, **overrides):
         "y": 0.85,
         "outcome": "save",
         "shotType": None,
+        "netZone": None,
         "deviceId": None,
         "createdAt": format_time(),
         "updatedAt": format_time(),
@@ -84,6 +88,12 @@ def upload_records(client, **body):
     response = post_sync(client, **body)
     assert response["rejections"] == []
     return response
+
+
+def count_upload_queries(client, **body):
+    with CaptureQueriesContext(connection) as queries:
+        upload_records(client, **body)
+    return len(queries)
 
 
 def get_rejection_codes(sync_response):
