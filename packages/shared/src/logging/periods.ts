@@ -1,3 +1,4 @@
+import { PERIODS } from '../domain/constants';
 import { getSelectablePeriods } from '../domain/games';
 import type { GameWithShots, Period, ShotEvent } from '../domain/types';
 
@@ -28,4 +29,9 @@ export function planPeriodMove(game: GameWithShots, firstShot: ShotEvent): Perio
     }
     const shotIds = getPeriodShots(game, firstShot.period).map((shot) => shot.id);
     return { shotIds: shotIds.slice(shotIds.indexOf(firstShot.id)), period: nextPeriod };
+}
+
+/** Returns the one-based position in `game.shotEvents` of the next shot that is recorded in `period`. */
+export function getNextShotNumber(game: GameWithShots, period: Period): number {
+    return game.shotEvents.filter((shot) => PERIODS.indexOf(shot.period) <= PERIODS.indexOf(period)).length + 1;
 }

@@ -2,6 +2,7 @@ import { CENTER_MARKINGS, END_MARKINGS, FAR_END_TRANSFORM, RINK_OUTLINE_PATH, ty
 import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
+import { getRinkPalette } from '../../charts';
 import { useAppTheme } from '../../styles';
 
 const BOARDS_WIDTH_FEET = 1;
@@ -9,12 +10,7 @@ const BOARDS_WIDTH_FEET = 1;
 /** The lines, circles, nets and boards, in feet. */
 export const RinkMarkings = memo(function RinkMarkings(): ReactElement {
     const { colors } = useAppTheme();
-    const palette = {
-        redLine: colors.rinkRedLine,
-        blueLine: colors.rinkBlueLine,
-        crease: colors.crease,
-        net: colors.outlineVariant,
-    };
+    const palette = getRinkPalette(colors);
 
     function renderMarking({ id, path, fill, stroke, strokeWidth }: RinkMarking): ReactElement {
         return (

@@ -1,5 +1,5 @@
 import { buildGame, buildShot } from '../../__tests__/builders';
-import { getCurrentPeriod, planPeriodMove } from '../periods';
+import { getCurrentPeriod, getNextShotNumber, planPeriodMove } from '../periods';
 
 describe('getCurrentPeriod', () => {
     it('returns the selected period', () => {
@@ -34,5 +34,13 @@ describe('planPeriodMove', () => {
 
     it('returns null for an overtime shot', () => {
         expect(planPeriodMove(buildGame(shots), shots[4])).toBeNull();
+    });
+});
+
+describe('getNextShotNumber', () => {
+    it('does not count the shots of later periods', () => {
+        const game = buildGame(['1', '2', 'OT'].map((period) => buildShot({ period })));
+
+        expect(getNextShotNumber(game, '2')).toBe(3);
     });
 });

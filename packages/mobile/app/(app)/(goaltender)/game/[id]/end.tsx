@@ -1,0 +1,1 @@
+export { EndGameScreen as default } from '../../../../../src/screens/live/EndGameScreen';

@@ -1,0 +1,1 @@
+export { LiveRinkScreen as default } from '../../../../../src/screens/live/LiveRinkScreen';

@@ -1,0 +1,1 @@
+export { ScoresheetScreen as default } from '../../../../../src/screens/live/ScoresheetScreen';

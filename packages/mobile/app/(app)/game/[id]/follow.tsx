@@ -1,0 +1,1 @@
+export { FollowGameScreen as default } from '../../../../src/screens/live/FollowGameScreen';

@@ -1,0 +1,1 @@
+export { GameSummaryScreen as default } from '../../../../src/screens/summary/GameSummaryScreen';

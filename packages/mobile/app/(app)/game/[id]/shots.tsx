@@ -1,0 +1,1 @@
+export { ShotListScreen as default } from '../../../../src/screens/live/ShotListScreen';

@@ -1,0 +1,47 @@
+import type { GameWithShots, User } from '@creasebook/shared';
+import { useLocalSearchParams } from 'expo-router';
+import { type ComponentType, type ReactElement, useState } from 'react';
+
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useAppSelector } from '../../state/hooks';
+import { selectGame, selectOwnerIdOfGame } from '../../state/records';
+import { selectGoaltender } from '../../state/sharing';
+import { selectFirstDownloadStatus } from '../../state/sync';
+import { NotFoundScreen, Screen } from '../layout';
+import { FirstDownloadProgress } from '../sync';
+import { NoAccessScreen } from '../viewer';
+
+export interface GameScreenProps {
+    game: GameWithShots;
+    goaltender: Pick<User, 'displayName' | 'catchingHand'>;
+    isOwner: boolean;
+}
+
+/** Renders `content` for the game that the route's `id` names, or the screen that explains why there is none. */
+export function GameRoute({ content: Content }: { content: ComponentType<GameScreenProps> }): ReactElement {
+    const { id: gameId } = useLocalSearchParams<{ id: string }>();
+    const user = useCurrentUser();
+    const cachedOwnerId = useAppSelector((state) => selectOwnerIdOfGame(state, gameId));
+    // Revocation removes the game from the store, so the owner is retained to distinguish it from a deletion.
+    const [initialOwnerId] = useState(cachedOwnerId);
+    const ownerId = cachedOwnerId ?? initialOwnerId ?? user.id;
+    const isOwner = ownerId === user.id;
+    const game = useAppSelector((state) => selectGame(state, ownerId, gameId));
+    const goaltender = useAppSelector((state) => selectGoaltender(state, ownerId));
+    const isDownloaded = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'complete');
+
+    if (game && goaltender) {
+        return <Content key={game.id} game={game} goaltender={goaltender} isOwner={isOwner} />;
+    }
+    if (!isOwner && !goaltender) {
+        return <NoAccessScreen />;
+    }
+    if (user.role === 'goaltender' && !isDownloaded) {
+        return (
+            <Screen title="Game">
+                <FirstDownloadProgress ownerId={ownerId} />
+            </Screen>
+        );
+    }
+    return <NotFoundScreen recordName="game" />;
+}

@@ -1,0 +1,79 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { spacing, useAppTheme } from '../../styles';
+import { Card } from '../common';
+import { SyncBanner } from '../sync';
+
+interface LiveRinkLayoutProps {
+    header: ReactNode;
+    /** `coveredHeight` is the height of the rink area's bottom part that `sheet` covers. */
+    renderRink: (coveredHeight: number) => ReactNode;
+    /** Fills the tablet's second column above `controls`. A phone does not show it. */
+    sidebar: ReactNode;
+    controls: ReactNode;
+    /** Covers `controls` from the bottom of the screen. */
+    sheet?: ReactNode;
+    /** Shown in a card over the far end of the rink, or above `controls` on a tablet. */
+    prompt?: ReactNode;
+}
+
+const SIDEBAR_WIDTH = 380;
+
+/** A page that never scrolls. The sync banner, `sheet` and `prompt` are overlays, so none of them resizes the rink. */
+export function LiveRinkLayout({ header, renderRink, sidebar, controls, sheet, prompt }: LiveRinkLayoutProps): ReactElement {
+    const { colors } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const isTablet = useIsTablet();
+    const [sheetHeight, setSheetHeight] = useState(0);
+    const [controlsHeight, setControlsHeight] = useState(0);
+    const coveredHeight = sheet && !isTablet ? Math.max(0, sheetHeight - controlsHeight) : 0;
+    const promptCard = prompt ? <Card style={styles.prompt}>{prompt}</Card> : null;
+
+    return (
+        <View style={[styles.fill, { backgroundColor: colors.background }]}>
+            {header}
+            <View style={[styles.fill, isTablet && styles.columns]}>
+                <View style={styles.fill}>
+                    {renderRink(coveredHeight)}
+                    <View style={styles.overlays}>
+                        <SyncBanner />
+                        {!isTablet && promptCard}
+                    </View>
+                </View>
+                <View
+                    onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
+                    style={[
+                        isTablet ? styles.sidebar : styles.footer,
+                        { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: insets.bottom },
+                    ]}
+                >
+                    {isTablet && sidebar}
+                    {isTablet && promptCard}
+                    <View style={[isTablet && styles.footer, { borderColor: colors.outlineVariant }]}>{controls}</View>
+                </View>
+                {sheet ? (
+                    <View
+                        onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
+                        style={[styles.sheet, isTablet && styles.sidebarSheet]}
+                    >
+                        {sheet}
+                    </View>
+                ) : null}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    columns: { flexDirection: 'row' },
+    overlays: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+    prompt: { margin: spacing.sm, padding: spacing.sm },
+    footer: { borderTopWidth: 1 },
+    sidebar: { width: SIDEBAR_WIDTH, borderLeftWidth: 1, boxSizing: 'content-box' },
+    sheet: { position: 'absolute', right: 0, bottom: 0, width: '100%' },
+    sidebarSheet: { width: SIDEBAR_WIDTH },
+});

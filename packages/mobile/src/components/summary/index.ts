@@ -1,0 +1,4 @@
+export * from './DuplicateLoggingNotice';
+export * from './GameBreakdown';
+export * from './ScheduledGameDetails';
+export * from './UnfinishedGameActions';

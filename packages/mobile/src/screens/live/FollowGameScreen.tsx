@@ -1,0 +1,76 @@
+import { getCurrentPeriod, isGameStale, type Period } from '@creasebook/shared';
+import { Redirect } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { ScreenHeader } from '../../components/layout';
+import {
+    FollowStatus,
+    GameRink,
+    GameRoute,
+    type GameScreenProps,
+    LiveRinkLayout,
+    LiveScoreboard,
+    RecentShots,
+} from '../../components/live';
+import { formatMatchup } from '../../formatting';
+import { LiveChip } from '../../components/games';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useLiveGamePolling } from '../../hooks/useLiveGamePolling';
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles';
+
+function FollowGame({ game, goaltender }: GameScreenProps): ReactElement {
+    const now = useCurrentTime();
+    // A selected period applies only until the shot count changes, so that a new shot is never drawn faded.
+    const [selection, setSelection] = useState<{ period: Period; shotCount: number }>();
+    const period = getCurrentPeriod(game, selection?.shotCount === game.shots ? selection.period : undefined);
+    const isStale = isGameStale(game, now);
+    useLiveGamePolling(game.ownerId, game.status === 'live');
+    useScreenWakeLock();
+
+    if (game.status === 'scheduled') {
+        return <Redirect href={`/game/${game.id}`} />;
+    }
+
+    const header = (
+        <ScreenHeader
+            wide
+            title={formatMatchup(game)}
+            subtitle={isStale ? 'Not finished' : undefined}
+            actions={
+                game.status === 'live' &&
+                !isStale && (
+                    <View style={styles.liveChip}>
+                        <LiveChip />
+                    </View>
+                )
+            }
+            headerContent={
+                <LiveScoreboard
+                    game={game}
+                    period={period}
+                    onSelectPeriod={(value) => setSelection({ period: value, shotCount: game.shots })}
+                />
+            }
+        />
+    );
+
+    return (
+        <LiveRinkLayout
+            header={header}
+            renderRink={() => <GameRink game={game} goaltender={goaltender} period={period} highlightedLocation={null} />}
+            sidebar={<RecentShots shots={game.shotEvents} />}
+            controls={<FollowStatus game={game} now={now} />}
+        />
+    );
+}
+
+/** The read-only Live Rink. */
+export function FollowGameScreen(): ReactElement {
+    return <GameRoute content={FollowGame} />;
+}
+
+const styles = StyleSheet.create({
+    liveChip: { marginRight: spacing.sm },
+});
