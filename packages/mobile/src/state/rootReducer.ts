@@ -1,5 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
+import { achievementsReducer } from './achievements';
+import { notificationsReducer } from './notifications';
 import { persistenceReducer } from './persistence';
 import { preferencesReducer } from './preferences';
 import { recordsReducer } from './records';
@@ -9,6 +11,8 @@ import { startupReducer } from './startup';
 import { syncReducer } from './sync';
 
 export const rootReducer = combineReducers({
+    achievements: achievementsReducer,
+    notifications: notificationsReducer,
     persistence: persistenceReducer,
     preferences: preferencesReducer,
     records: recordsReducer,

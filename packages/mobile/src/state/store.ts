@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { addAccountListeners } from './account';
 import { addLiveUpdateListeners } from './liveUpdates';
+import { addNotificationListeners } from './notifications';
 import { addPersistenceListeners } from './persistence';
 import { rootReducer } from './rootReducer';
 import { addSessionListeners } from './session';
@@ -20,6 +21,7 @@ export function createAppStore(services: Services): AppStore {
 
     addAccountListeners(startListening);
     addLiveUpdateListeners(startListening);
+    addNotificationListeners(startListening);
     addPersistenceListeners(startListening, USER_VALUES);
     addSessionListeners(startListening);
     addSharingListeners(startListening);

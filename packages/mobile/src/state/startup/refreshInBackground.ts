@@ -1,3 +1,4 @@
+import { refreshNotifications } from '../notifications';
 import { flushStorage } from '../persistence';
 import { refreshAllShareLinks } from '../sharing';
 import { syncAllProfiles } from '../sync';
@@ -13,6 +14,7 @@ export function refreshInBackground(): AppThunk<Promise<void>> {
             return;
         }
         await Promise.all([dispatch(syncAllProfiles()), dispatch(refreshAllShareLinks())]);
+        await dispatch(refreshNotifications());
         await dispatch(flushStorage());
     };
 }
