@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { TabBar, type TabDefinition } from './TabBar';
+import { ViewerAccessGate } from '../components/viewer';
 
 const ANALYTICS_TAB: TabDefinition = { name: 'analytics', title: 'Analytics', icon: 'chart-line' };
 const ACHIEVEMENTS_TAB: TabDefinition = { name: 'achievements', title: 'Achievements', icon: 'shield-star' };
@@ -43,5 +44,9 @@ export function GoaltenderTabs(): ReactElement {
 
 export function ViewerTabs(): ReactElement {
     const { ownerId } = useLocalSearchParams<{ ownerId: string }>();
-    return <TabNavigator tabs={VIEWER_TABS} backBehavior="none" params={{ ownerId }} />;
+    return (
+        <ViewerAccessGate>
+            <TabNavigator tabs={VIEWER_TABS} backBehavior="none" params={{ ownerId }} />
+        </ViewerAccessGate>
+    );
 }
