@@ -14,7 +14,7 @@ import { RowGroup, SecondaryText } from '../common';
 
 /** The locked badge that `ownerId` is nearest to earning. Renders nothing once every badge is earned. */
 export function NextBadgeCard({ ownerId }: { ownerId: string }): ReactElement | null {
-    const status = useFocusedSelector((state) => findNextBadge(selectBadgeStatuses(state, ownerId)));
+    const status = findNextBadge(useFocusedSelector((state) => selectBadgeStatuses(state, ownerId)));
     if (!status) {
         return null;
     }

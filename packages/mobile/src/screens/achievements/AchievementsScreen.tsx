@@ -10,7 +10,7 @@ import { FirstDownloadProgress } from '../../components/sync';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useGoaltender } from '../../hooks/useGoaltender';
 import { selectBadgeStatuses } from '../../state/achievements';
-import { useAppDispatch } from '../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectFinalGames } from '../../state/records';
 import { selectFirstDownloadStatus, syncNow } from '../../state/sync';
 import { brandColors, spacing } from '../../styles';
@@ -33,20 +33,19 @@ export function AchievementsScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const { ownerId, displayName, isViewed } = useGoaltender();
     const statuses = useFocusedSelector((state) => selectBadgeStatuses(state, ownerId));
-    const hasNoFinalGames = useFocusedSelector(
-        (state) => selectFirstDownloadStatus(state, ownerId) === 'complete' && selectFinalGames(state, ownerId).length === 0
-    );
+    const finalGames = useFocusedSelector((state) => selectFinalGames(state, ownerId));
+    const isDownloaded = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'complete');
 
     return (
         <Screen
-            title={isViewed ? displayName : 'Achievements'}
-            subtitle={isViewed ? 'Achievements' : undefined}
+            title="Achievements"
+            subtitle={isViewed ? displayName : undefined}
             leading={isViewed ? 'back' : 'none'}
             actions={<EarnedCount earnedCount={listBadgeAwards(statuses).length} totalCount={statuses.length} />}
             onRefresh={() => dispatch(syncNow())}
         >
             <FirstDownloadProgress ownerId={ownerId} />
-            {hasNoFinalGames && (
+            {isDownloaded && finalGames.length === 0 && (
                 <Notice
                     icon="shield-star-outline"
                     title={`${statuses.length} badges to earn`}
