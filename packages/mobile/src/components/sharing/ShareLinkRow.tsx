@@ -28,7 +28,7 @@ function createRevocationQuestion({ viewerName, code }: ShareLink): Confirmation
                   title: `Revoke ${viewerName}?`,
                   message: 'They’ll lose access to your games right away. You can invite them again later.',
               };
-    return { ...question, confirmLabel: 'Revoke', destructive: true };
+    return { ...question, confirmLabel: 'Revoke access', destructive: true };
 }
 
 export function ShareLinkRow({ link, state, onShowCode }: ShareLinkRowProps): ReactElement {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@creasebook/shared';
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import { StyleSheet, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
 import OTPTextInput from 'react-native-otp-textinput';
 
 import { FIGURE_FONT_FAMILY, radius, spacing, useAppTheme } from '../../styles';
@@ -69,7 +69,7 @@ export function CodeInput({ defaultValue, hasError, onChange, onPaste }: CodeInp
             tintColor={isFocused ? colors.primary : idleColor}
             offTintColor={idleColor}
             containerStyle={styles.cells}
-            textInputStyle={StyleSheet.flatten([styles.cell, { color: colors.onSurface }])}
+            textInputStyle={StyleSheet.flatten<TextStyle>([styles.cell, { color: colors.onSurface }])}
             handleTextChange={(text) => (joinedText.current = text)}
             handleCellTextChange={handleCellChange}
             // The library's own callbacks drop any text that has a space or a hyphen.

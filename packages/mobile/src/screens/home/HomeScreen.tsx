@@ -1,6 +1,7 @@
 import { findCurrentSeason, type Season } from '@creasebook/shared';
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { NextBadgeCard } from '../../components/achievements';
 import { FirstSeasonPrompt, GameActions, RecentGames } from '../../components/home';
 import { Screen, type ScreenHeaderProps } from '../../components/layout';
 import { SeasonFigures } from '../../components/seasons';
@@ -39,6 +40,7 @@ function SeasonDashboard({ season, now }: { season: Season; now: Date }): ReactE
         >
             <GameActions games={games} now={now} />
             <RecentGames ownerId={season.ownerId} />
+            <NextBadgeCard ownerId={season.ownerId} />
             <RecoveryEmailCard />
         </HomeFrame>
     );

@@ -9,6 +9,7 @@ import { describeSeasonSummary, formatSeasonDates, SeasonFigures } from '../../c
 import { useRouteSeason } from '../../hooks/useRouteSeason';
 import { useSeasonGames } from '../../hooks/useSeasonGames';
 import { useSeasonSummary } from '../../hooks/useSeasonSummary';
+import { useShareReport } from '../../hooks/useShareReport';
 import { useAppDispatch } from '../../state/hooks';
 import { syncNow } from '../../state/sync';
 
@@ -21,6 +22,7 @@ function SeasonGames({ season }: { season: Season }): ReactElement {
     const dispatch = useAppDispatch();
     const games = useSeasonGames(season);
     const summary = useSeasonSummary(season);
+    const { shareSeasonReport } = useShareReport();
     const newGameButton = (
         <AppButton
             variant="accent"
