@@ -7,6 +7,7 @@ export * from './Explanation';
 export * from './openStartScreen';
 export * from './RecoveryProgress';
 export * from './RequestErrorNotice';
+export * from './RevokedProfileNotice';
 export * from './roleLabels';
 export * from './RolePicker';
 export * from './SignInArtwork';

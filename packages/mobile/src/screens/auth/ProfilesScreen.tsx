@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { DeviceProfileRow, openStartScreen, RequestErrorNotice } from '../../components/auth';
+import { DeviceProfileRow, openStartScreen, RequestErrorNotice, RevokedProfileNotice } from '../../components/auth';
 import { Avatar, ListRow, RowGroup, SecondaryText } from '../../components/common';
 import { Screen } from '../../components/layout';
 import { useRequest } from '../../hooks/useRequest';
@@ -22,6 +22,7 @@ export function ProfilesScreen(): ReactElement {
     return (
         <Screen hideSyncBanner title={isSignedIn ? 'Switch profile' : 'Choose a profile'}>
             <RequestErrorNotice error={error} offlineMessage="That profile is signed out. Connect to sign in." />
+            {error === null && <RevokedProfileNotice />}
             <RowGroup>
                 {users.map((user) => (
                     <DeviceProfileRow

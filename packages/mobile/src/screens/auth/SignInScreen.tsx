@@ -4,14 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SignInArtwork } from '../../components/auth';
+import { RevokedProfileNotice, SignInArtwork } from '../../components/auth';
 import { AppButton, Figure, Logo, Notice, SecondaryText } from '../../components/common';
 import { useRequest } from '../../hooks/useRequest';
 import { useServices } from '../../hooks/useServices';
 import { describeRequestError, OfflineError } from '../../services/api';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectLastSignOut, selectSignedInUsers, signIn } from '../../state/session';
-import { brandColors, darkTheme, spacing } from '../../styles';
+import { selectSignedInUsers, signIn } from '../../state/session';
+import { brandColors, darkTheme, radius, spacing } from '../../styles';
 
 const ROUTES_BY_SIGN_IN_RESULT = {
     chooseProfile: '/profiles',
@@ -55,7 +55,6 @@ export function SignInScreen(): ReactElement {
 
 function SignInNotice({ error }: { error: unknown }): ReactElement | null {
     const { network } = useServices();
-    const lastSignOut = useAppSelector(selectLastSignOut);
     const hasCachedSession = useAppSelector(selectSignedInUsers).length > 0;
     const [isConnected, setIsConnected] = useState(true);
     useEffect(() => network.addConnectivityListener(setIsConnected), [network]);
@@ -67,13 +66,7 @@ function SignInNotice({ error }: { error: unknown }): ReactElement | null {
     if (error !== null) {
         return <Notice tone="error" title="Couldn’t sign in" message={describeRequestError(error)} />;
     }
-    if (lastSignOut?.reason === 'revoked') {
-        const message = lastSignOut.isRecoverable
-            ? 'Nothing on this phone was erased. Sign in to restore the profile with its recovery email.'
-            : 'This phone no longer has access to the profile. If your old phone still does, add a recovery email there.';
-        return <Notice title="This phone was signed out" message={message} />;
-    }
-    return null;
+    return <RevokedProfileNotice />;
 }
 
 const styles = StyleSheet.create({
@@ -83,5 +76,5 @@ const styles = StyleSheet.create({
     brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.xl },
     tagline: { textAlign: 'center' },
     footer: { paddingVertical: spacing.xl },
-    button: { minHeight: 56, borderRadius: 28 },
+    button: { minHeight: 56, borderRadius: radius.pill },
 });

@@ -3,7 +3,9 @@ import type { RecoverableAccount, Session, User } from '@creasebook/shared';
 import { hasErrorCode, sendRequest } from '../../services/api';
 import type { AppThunk } from '../types';
 import { createUnassignedSecret, getOrCreateUnassignedSecret } from './credentials';
+import { selectSignedInUser } from './selectors';
 import { activateSession } from './signIn';
+import { profileSwitched } from './slice';
 
 interface RecoveryProof {
     email: string;
@@ -20,7 +22,14 @@ export function requestRecoveryCode(email: string): AppThunk<Promise<void>> {
 
 /** Assigns this device's unassigned secret to the account that `proof` identifies, and signs in. */
 export function recoverAccount(proof: RecoveryProof): AppThunk<Promise<RecoveryResult>> {
-    return async (dispatch, _getState, services) => {
+    return async (dispatch, getState, services) => {
+        // A second credential for an account on this device would list the device twice.
+        const signedInUser = proof.userId && selectSignedInUser(getState(), proof.userId);
+        if (signedInUser) {
+            dispatch(profileSwitched({ userId: signedInUser.id }));
+            return { status: 'signedIn', user: signedInUser };
+        }
+
         const verifyWithSecret = async (deviceSecret: string): Promise<RecoveryResult> => {
             const session = await sendRequest<Session>(services.network, {
                 method: 'POST',

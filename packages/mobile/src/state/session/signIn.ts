@@ -48,7 +48,8 @@ export function signIn(): AppThunk<Promise<SignInResult>> {
 
         const userIds = await readCredentialUserIds(services.secureStorage);
         const sessions = compact(await Promise.all(userIds.map((userId) => findStoredSession(services, userId))));
-        if (sessions.length > 1) {
+        const isRecoverySuggested = selectLastSignOut(getState())?.isRecoverable;
+        if (sessions.length > 1 || (sessions.length === 1 && isRecoverySuggested)) {
             dispatch(profilesDiscovered({ users: sessions.map((session) => session.user) }));
             return 'chooseProfile';
         }
@@ -60,7 +61,7 @@ export function signIn(): AppThunk<Promise<SignInResult>> {
         const deviceSecret = await getOrCreateUnassignedSecret(services);
         const session = await findSession(services, deviceSecret);
         if (session === null) {
-            return selectLastSignOut(getState())?.isRecoverable ? 'recoverAccount' : 'createProfile';
+            return isRecoverySuggested ? 'recoverAccount' : 'createProfile';
         }
         await dispatch(activateSession({ ...session, deviceSecret }));
         return 'signedIn';

@@ -10,6 +10,12 @@ function setCurrentProfile(state: SessionState, userId: string): void {
     for (const profile of Object.values(state.profilesByUserId)) {
         profile.isCurrent = profile.user.id === userId;
     }
+    state.lastSignOutByUserId = {};
+}
+
+/** A field stops being pending only if it is unchanged since it was sent. */
+function removePendingEdits(profile: Profile, sentEdits: ProfileEdits): void {
+    profile.pendingEdits = omitBy(profile.pendingEdits, (value, field) => value === sentEdits[field]);
 }
 
 const sessionSlice = createSlice({
@@ -30,7 +36,6 @@ const sessionSlice = createSlice({
                 const pendingEdits = state.profilesByUserId[user.id]?.pendingEdits ?? {};
                 state.profilesByUserId[user.id] = { user, pendingEdits, sessionId, isCurrent: true };
                 setCurrentProfile(state, user.id);
-                state.lastSignOutByUserId = {};
             },
         },
         signOutStarted(state, action: PayloadAction<{ userId: string; reason: SignOutReason }>) {
@@ -69,7 +74,12 @@ const sessionSlice = createSlice({
                 Object.assign(profile.pendingEdits, action.payload.fields);
             }
         },
-        /** A field of `uploadedEdits` stops being pending only if it is unchanged since it was sent. */
+        profileEditsRejected(state, action: PayloadAction<{ userId: string; edits: ProfileEdits }>) {
+            const profile = state.profilesByUserId[action.payload.userId];
+            if (profile) {
+                removePendingEdits(profile, action.payload.edits);
+            }
+        },
         profileReceived(state, action: PayloadAction<{ user: User; uploadedEdits?: ProfileEdits }>) {
             const { user, uploadedEdits } = action.payload;
             const profile = state.profilesByUserId[user.id];
@@ -77,7 +87,7 @@ const sessionSlice = createSlice({
                 Object.assign(profile.user, user);
                 delete profile.pendingSignOutReason;
                 if (uploadedEdits) {
-                    profile.pendingEdits = omitBy(profile.pendingEdits, (value, field) => value === uploadedEdits[field]);
+                    removePendingEdits(profile, uploadedEdits);
                 }
             }
         },
@@ -87,6 +97,7 @@ const sessionSlice = createSlice({
 export const sessionReducer = sessionSlice.reducer;
 export const {
     profileEdited,
+    profileEditsRejected,
     profileReceived,
     profilesDiscovered,
     profilesLoaded,

@@ -35,6 +35,6 @@ export interface SignOut {
 export interface SessionState {
     isLoaded: boolean;
     profilesByUserId: Record<string, Profile>;
-    /** Has at most one entry, which the next sign-in removes. It is keyed because every stored value belongs to a user. */
+    /** Has at most one entry, until a profile is next opened. It is keyed because every stored value belongs to a user. */
     lastSignOutByUserId: Record<string, SignOut>;
 }

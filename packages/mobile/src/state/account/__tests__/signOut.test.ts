@@ -105,6 +105,15 @@ describe('the device credential of an account with an email', () => {
 
         await expect(restartedStore.dispatch(signIn())).resolves.toBe('recoverAccount');
     });
+
+    it('is not replaced by the one remaining account at the next sign-in', async () => {
+        const { store } = await startSignedInStore(phone, { displayName: 'Demo Sibling' });
+        await store.dispatch(signOut());
+        await addProfile(phone, store, { email: RECOVERY_EMAIL });
+        await store.dispatch(signOut());
+
+        await expect(store.dispatch(signIn())).resolves.toBe('chooseProfile');
+    });
 });
 
 describe('deleting an account', () => {

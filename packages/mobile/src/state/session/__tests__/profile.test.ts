@@ -57,6 +57,16 @@ describe('updateProfile', () => {
         expect(selectCurrentUser(store.getState()).reminderLeadHours).toBe(24);
     });
 
+    it('reverts only the field that the server finds invalid', async () => {
+        const body = { code: 'validation_failed', fields: { displayName: ['Invalid.'] } };
+        phone.network.stubNextResponse('PUT /me', { status: 400, body });
+
+        store.dispatch(updateProfile({ displayName: 'Demo Keeper', catchingHand: 'right' }));
+        await jest.advanceTimersByTimeAsync(0);
+
+        expect(selectCurrentUser(store.getState())).toMatchObject({ displayName: 'Demo Goalie', catchingHand: 'right' });
+    });
+
     it('does not overwrite a field that another phone changed', async () => {
         phone.server.requestAs(serverUser.id, 'PUT /me', { displayName: 'Demo Keeper' });
 

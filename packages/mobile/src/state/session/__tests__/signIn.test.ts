@@ -199,6 +199,16 @@ describe('recovery', () => {
         expect(new Set(listSentSecrets()).size).toBe(1);
     });
 
+    it('only switches to a chosen account that is already signed in', async () => {
+        const { store, user } = await startSignedInStore(phone);
+        await addProfile(phone, store, { displayName: 'Demo Sibling' });
+
+        await store.dispatch(recoverAccount({ ...RECOVERY_PROOF, userId: user.id }));
+
+        expect(selectCurrentUser(store.getState()).id).toBe(user.id);
+        expect(listSentSecrets()).toEqual([]);
+    });
+
     it('retries with a new device secret when the first belongs to another account', async () => {
         const store = await startStore(phone);
         phone.network.failNextRequest('POST /auth/recovery/verify', { status: 409, code: 'device_secret_in_use' });
