@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
 import { Icon, ListRow, RowGroup, SecondaryText, SectionHeader } from '../../components/common';
 import { Screen } from '../../components/layout';
+import { NotificationSettings } from '../../components/notifications';
 import { CatchingHandSetting, ProfileSummary, RecoveryEmailNotice, SettingsLink, SignOutSheet } from '../../components/settings';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { spacing, useAppTheme } from '../../styles';
@@ -19,6 +20,8 @@ export function SettingsScreen(): ReactElement {
             <ProfileSummary user={user} />
             <RecoveryEmailNotice />
             {isGoaltender && <CatchingHandSetting />}
+
+            <NotificationSettings />
 
             <SectionHeader title="Account and data" />
             <RowGroup>
