@@ -2,8 +2,8 @@ import { findCurrentSeason, type GameWithShots, type Season, sortSeasons } from 
 import { useMemo, useState } from 'react';
 
 import { useFilteredGames } from './useFilteredGames';
+import { useFocusedSelector } from './useFocusedSelector';
 import type { Option } from '../components/common';
-import { useAppSelector } from '../state/hooks';
 import { selectFinalGames, selectSeasons } from '../state/records';
 
 const ALL_SEASONS: Option<string> = { value: 'all', label: 'All seasons' };
@@ -21,8 +21,8 @@ interface SeasonFilter {
 
 /** Filters the owner's final games by season. Until the user chooses, it selects the current one of the played seasons. */
 export function useSeasonFilter(ownerId: string): SeasonFilter {
-    const seasons = sortSeasons(useAppSelector((state) => selectSeasons(state, ownerId)));
-    const careerGames = useAppSelector((state) => selectFinalGames(state, ownerId));
+    const seasons = sortSeasons(useFocusedSelector((state) => selectSeasons(state, ownerId)));
+    const careerGames = useFocusedSelector((state) => selectFinalGames(state, ownerId));
     const [chosenValue, setChosenValue] = useState<string>();
 
     const playedSeasonIds = useMemo(() => new Set(careerGames.map((game) => game.seasonId)), [careerGames]);
