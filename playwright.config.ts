@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, findChromiumPath, MAIL_DIRECTORY, WEB_PORT, WEB_URL } from './e2e/support/environment';
+import { API_URL_OVERRIDE_KEY } from './packages/mobile/dev/apiAddress';
 
 const gracefulShutdown = { signal: 'SIGTERM', timeout: 15_000 } as const;
 
@@ -15,6 +16,10 @@ export default defineConfig({
         baseURL: WEB_URL,
         actionTimeout: 20_000,
         viewport: { width: 390, height: 844 },
+        storageState: {
+            cookies: [],
+            origins: [{ origin: WEB_URL, localStorage: [{ name: API_URL_OVERRIDE_KEY, value: API_URL }] }],
+        },
         locale: 'en-US',
         screenshot: 'only-on-failure',
         launchOptions: { executablePath: findChromiumPath() },
