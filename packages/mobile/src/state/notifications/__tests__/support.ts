@@ -4,8 +4,7 @@ import type { SeededAccount } from '../../../../test/server';
 import { TestPhone } from '../../../../test/TestPhone';
 import { createGame, createSeason, endGame, recordShots, selectSeasons } from '../../records';
 import { requireCurrentUserId, signInWithSecret } from '../../session';
-import { startApp } from '../../startup';
-import { createAppStore } from '../../store';
+import { startStore } from '../../../../test/accountFixtures';
 import type { AppStore, AppThunk } from '../../types';
 
 export const HOUR_MS = 3_600_000;
@@ -27,17 +26,11 @@ export class HeadlessApp {
 
     constructor(readonly phone: TestPhone) {}
 
-    /** Starts a new process from the phone's storage. */
-    async startProcess() {
-        this.store = createAppStore(this.phone.createServices());
-        await this.runThunk(startApp());
-    }
-
+    /** Terminates any running process, and starts one from the phone's storage. */
     async restartProcess() {
         this.phone.network.dropSockets();
         await jest.advanceTimersByTimeAsync(0);
-        jest.useFakeTimers({ now: Date.now() });
-        await this.startProcess();
+        this.store = await startStore(this.phone);
     }
 
     async runThunk<Result>(thunk: AppThunk<Result>) {
@@ -64,7 +57,7 @@ export class HeadlessApp {
 
 export async function startSignedInApp(phone = new TestPhone(), account: SeededAccount = phone.server.seedAccount()) {
     const app = new HeadlessApp(phone);
-    await app.startProcess();
+    await app.restartProcess();
     await app.runThunk(signInWithSecret(account.deviceSecret));
     return { app, phone, account };
 }
