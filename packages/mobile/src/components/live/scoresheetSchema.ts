@@ -13,8 +13,8 @@ import { z } from 'zod';
 
 import { formatCount } from '../../formatting';
 
-/** An empty field is 0. */
-export const countSchema = z.string().trim().regex(/^\d*$/, 'Enter a whole number').transform(Number);
+/** An empty field is 0. Invalid text aborts, so that the row and total checks run only on numbers. */
+export const countSchema = z.string().trim().regex(/^\d*$/, { error: 'Enter a whole number', abort: true }).transform(Number);
 
 const rowSchema = z.object({ period: z.enum(PERIODS), shots: countSchema, goals: countSchema });
 

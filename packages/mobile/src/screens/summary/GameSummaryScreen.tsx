@@ -1,6 +1,7 @@
 import { formatMinutes, type GameWithShots, getRegulationMinutes, isGameStale } from '@creasebook/shared';
 import type { ReactElement } from 'react';
 
+import { GameBadges } from '../../components/achievements';
 import { HeaderButton } from '../../components/common';
 import { formatGameDate, GameFigures } from '../../components/games';
 import { Screen } from '../../components/layout';
@@ -51,6 +52,7 @@ function GameSummary({ game, goaltender, isOwner }: GameScreenProps): ReactEleme
             onRefresh={() => dispatch(syncNow())}
         >
             {isOwner && <DuplicateLoggingNotice game={game} />}
+            {game.status === 'final' && <GameBadges game={game} />}
             {isScheduled ? (
                 <ScheduledGameDetails game={game} isOwner={isOwner} now={now} />
             ) : (
