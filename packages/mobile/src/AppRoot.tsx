@@ -3,8 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { DependencyProvider, type DependencyProviderProps } from './DependencyProvider';
-
-const routes = require.context('../app', true, /\.tsx$/);
+import { routeContext } from './routeContext';
 
 // RootLayout hides the splash screen once the fonts and the stored data have loaded.
 void preventAutoHideAsync();
@@ -13,7 +12,7 @@ void preventAutoHideAsync();
 export function AppRoot({ children, ...dependencies }: DependencyProviderProps): ReactElement {
     return (
         <DependencyProvider {...dependencies}>
-            <ExpoRoot context={routes} />
+            <ExpoRoot context={routeContext} />
             {children}
         </DependencyProvider>
     );

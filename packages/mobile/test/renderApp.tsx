@@ -75,7 +75,7 @@ export function pressButton(name: string | RegExp) {
     return pressControl('button', name);
 }
 
-export async function enterText(label: string, text: string) {
+export async function enterText(label: string | RegExp, text: string) {
     fireEvent.changeText(screen.getByLabelText(label), text);
     await advanceTime();
 }
