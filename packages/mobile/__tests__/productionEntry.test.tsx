@@ -8,7 +8,7 @@ import * as Crypto from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { defineTask } from 'expo-task-manager';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 
 import { advanceTime, enterText, pressButton, pressControl } from '../test/renderApp';
 import { FakeNetwork, InMemoryServer } from '../test/server';
@@ -49,6 +49,7 @@ beforeAll(() => {
     jest.useFakeTimers();
     process.env.EXPO_PUBLIC_API_URL = 'https://api.creasebook.test/';
     axios.defaults.adapter = network.adapter;
+    Object.assign(Platform.constants, { Model: 'Test phone' });
     Object.assign(globalThis, { WebSocket: jest.fn((url) => network.openSocket(url)) });
     jest.mocked(Crypto.randomUUID).mockImplementation(randomUUID);
     jest.mocked(Crypto.getRandomValues).mockImplementation((bytes) => randomBytes(bytes.length));
