@@ -1,7 +1,8 @@
 import { convertBoundsToPercentages, type HeatMapCell, RINK_VIEW_BOXES, type RinkView } from '@creasebook/shared';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { HeatMapCallout } from './HeatMapCallout';
 import { HeatMapDrawing } from './HeatMapDrawing';
 import { describeCellPosition, describeTotals } from '../../charts';
 import { useAppTheme } from '../../styles';
@@ -9,13 +10,14 @@ import { useAppTheme } from '../../styles';
 interface HeatMapGridProps {
     cells: readonly HeatMapCell[];
     view: RinkView;
-    selectedIndex: number | null;
-    onSelectCell: (cellIndex: number) => void;
 }
 
-/** The heat map with a button over each cell that has a count. */
-export function HeatMapGrid({ cells, view, selectedIndex, onSelectCell }: HeatMapGridProps): ReactElement {
+/** The heat map with a button over each cell that has a count. Pressing one toggles its totals. */
+export function HeatMapGrid({ cells, view }: HeatMapGridProps): ReactElement {
     const { colors } = useAppTheme();
+    const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+    const selectedCell = cells.find((cell) => cell.index === selectedIndex);
+
     return (
         <View style={[styles.grid, view === 'full' && styles.fullRink]}>
             <HeatMapDrawing showCounts cells={cells} view={view} />
@@ -24,14 +26,15 @@ export function HeatMapGrid({ cells, view, selectedIndex, onSelectCell }: HeatMa
                     key={cell.index}
                     role="button"
                     aria-label={`${describeCellPosition(cell)}: ${describeTotals(cell)}`}
-                    onPress={() => onSelectCell(cell.index)}
+                    onPress={() => setSelectedIndex(cell === selectedCell ? null : cell.index)}
                     style={({ pressed }) => [
                         styles.cell,
                         convertBoundsToPercentages(cell.bounds, RINK_VIEW_BOXES[view]),
-                        (pressed || cell.index === selectedIndex) && [styles.selectedCell, { borderColor: colors.save }],
+                        (pressed || cell === selectedCell) && [styles.selectedCell, { borderColor: colors.save }],
                     ]}
                 />
             ))}
+            {selectedCell && <HeatMapCallout cell={selectedCell} viewBox={RINK_VIEW_BOXES[view]} />}
         </View>
     );
 }

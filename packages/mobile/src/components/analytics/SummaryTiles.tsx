@@ -6,6 +6,10 @@ import { formatNumber } from '../../formatting';
 import { spacing } from '../../styles';
 import { Card, Figure, Overline } from '../common';
 
+const FIGURE_SIZE = 28;
+/** A longer value, such as a career record, shrinks to fit its tile. */
+const MAX_FULL_SIZE_LENGTH = 7;
+
 export function SummaryTiles({ summary }: { summary: GamesSummary }): ReactElement {
     const tiles = [
         { label: 'Games', value: formatNumber(summary.gameCount) },
@@ -19,8 +23,16 @@ export function SummaryTiles({ summary }: { summary: GamesSummary }): ReactEleme
         <View style={styles.tiles}>
             {tiles.map(({ label, value }) => (
                 <Card key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
-                    <Figure size={28}>{value}</Figure>
-                    <Overline>{label}</Overline>
+                    <Figure
+                        size={Math.min(FIGURE_SIZE, (FIGURE_SIZE * MAX_FULL_SIZE_LENGTH) / value.length)}
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                    >
+                        {value}
+                    </Figure>
+                    <Overline numberOfLines={1} adjustsFontSizeToFit>
+                        {label}
+                    </Overline>
                 </Card>
             ))}
         </View>
@@ -31,10 +43,12 @@ const styles = StyleSheet.create({
     tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     tile: {
         flexGrow: 1,
-        minWidth: '30%',
+        flexBasis: '30%',
+        minWidth: 0,
+        justifyContent: 'flex-end',
         alignItems: 'center',
         gap: 0,
-        paddingHorizontal: spacing.xs,
+        paddingHorizontal: 0,
         paddingVertical: spacing.md,
     },
 });

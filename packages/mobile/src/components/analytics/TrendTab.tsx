@@ -1,4 +1,4 @@
-import { calculateTrend, type GameWithShots, summarizeGames } from '@creasebook/shared';
+import { calculateTrend, type GameWithShots, ROLLING_GAME_COUNT, summarizeGames, type TrendPoint } from '@creasebook/shared';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +7,8 @@ import { SummaryTiles } from './SummaryTiles';
 import { TrendCard } from './TrendCard';
 import { TrendHeadline } from './TrendHeadline';
 import { formatCount } from '../../formatting';
-import { Card, RowGroup, SecondaryText } from '../common';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { Card, RowGroup, SecondaryText, SectionHeader } from '../common';
 import { GameRow } from '../games';
 
 function getTrendNote(pointCount: number, gameCount: number): string | null {
@@ -17,7 +18,22 @@ function getTrendNote(pointCount: number, gameCount: number): string | null {
     return pointCount === 1 ? 'The trend line starts with the second game.' : null;
 }
 
+function RecentGames({ points }: { points: readonly TrendPoint[] }): ReactElement {
+    const recentPoints = points.slice(-ROLLING_GAME_COUNT).reverse();
+    return (
+        <>
+            <SectionHeader title="Latest games" />
+            <RowGroup>
+                {recentPoints.map(({ game }) => (
+                    <GameRow key={game.id} game={game} />
+                ))}
+            </RowGroup>
+        </>
+    );
+}
+
 export function TrendTab({ games, footer }: { games: readonly GameWithShots[]; footer: ReactNode }): ReactElement {
+    const isTablet = useIsTablet();
     const points = useMemo(() => calculateTrend(games), [games]);
     const summary = useMemo(() => summarizeGames(games), [games]);
     const [selectedGameId, setSelectedGameId] = useState<string>();
@@ -37,6 +53,7 @@ export function TrendTab({ games, footer }: { games: readonly GameWithShots[]; f
                     {note}
                 </SecondaryText>
             )}
+            {isTablet && points.length > 1 && <RecentGames points={points} />}
         </>
     ) : (
         <Card>
