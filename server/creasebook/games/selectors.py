@@ -1,5 +1,5 @@
 from collections import defaultdict
-from collections.abc import Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
@@ -9,8 +9,8 @@ from django.shortcuts import get_object_or_404
 
 from creasebook.accounts.models import User
 from creasebook.achievements.badges import FinalGame, PeriodShots
-from creasebook.games.choices import GameStatus, Outcome
-from creasebook.games.models import Game, Record, Season, ShotEvent
+from creasebook.games.choices import GameStatus, Outcome, RecordType
+from creasebook.games.models import Game, Record, Season, ShotEvent, Tombstone
 from creasebook.sharing.selectors import require_read_access
 
 SEASON_ORDER = ("start_date", "id")
@@ -38,6 +38,14 @@ def list_games(*, user: User, owner_id: UUID, season_id: UUID | None = None) -> 
 def list_shots(*, user: User, game_id: UUID) -> QuerySet[ShotEvent]:
     get_record(user=user, model=Game, record_id=game_id)
     return ShotEvent.objects.filter(game_id=game_id).order_by(*SHOT_ORDER)
+
+
+def list_deleted_ids(owner_id: UUID, record_type: RecordType, record_ids: Collection[UUID]) -> list[UUID]:
+    """Return those of `record_ids` that have a tombstone, in order of deletion."""
+    if not record_ids:
+        return []
+    tombstones = Tombstone.objects.filter(owner_id=owner_id, record_type=record_type, record_id__in=record_ids)
+    return list(tombstones.order_by("revision").values_list("record_id", flat=True))
 
 
 def list_final_games(owner_id: UUID) -> list[FinalGame]:

@@ -2,17 +2,18 @@ from collections.abc import Set
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import Q, Value
-from django.db.models.functions import JSONObject
+from django.db import connection
+from django.db.models.expressions import RawSQL
 from django.shortcuts import get_object_or_404
 from rest_framework import status
 
 from creasebook.accounts.models import User
 from creasebook.common.errors import ApiError
 from creasebook.games.choices import RecordType
-from creasebook.games.models import Game, Season, Tombstone
+from creasebook.games.models import Game, Season
+from creasebook.games.selectors import list_deleted_ids
 from creasebook.sharing.selectors import require_read_access
-from creasebook.sync.json_expressions import DELETION_JSON, GAME_JSON, SEASON_JSON
+from creasebook.sync.feed_sql import CHANGE_LIST_SQL, GAME_JSON_SQL, SEASON_JSON_SQL
 
 PAGE_SIZE = 100
 
@@ -52,8 +53,8 @@ def get_change_page(
     page = changes[:PAGE_SIZE]
     season_ids = {change.record_id for change in page if change.record_type == RecordType.SEASON} | named_season_ids
     game_ids = {change.record_id for change in page if change.record_type == RecordType.GAME} | named_game_ids
-    seasons, season_deletions = _read_records(Season, SEASON_JSON, owner_id, season_ids)
-    games, game_deletions = _read_records(Game, GAME_JSON, owner_id, game_ids)
+    seasons, season_deletions = _read_records(Season, SEASON_JSON_SQL, owner_id, season_ids)
+    games, game_deletions = _read_records(Game, GAME_JSON_SQL, owner_id, game_ids)
     return {
         "cursor": page[-1].revision if page else cursor,
         "hasMore": len(changes) > PAGE_SIZE,
@@ -64,24 +65,18 @@ def get_change_page(
 
 
 def _list_changes(owner_id: UUID, cursor: int, limit: int) -> list[Change]:
-    """Read the three tables in one statement: with separate snapshots, the cursor could skip a concurrent change."""
-    is_after_cursor = Q(owner_id=owner_id, revision__gt=cursor)
-    seasons = Season.objects.filter(is_after_cursor).values_list("revision", "id", Value(RecordType.SEASON))
-    games = Game.objects.filter(is_after_cursor).values_list("revision", "id", Value(RecordType.GAME))
-    tombstones = Tombstone.objects.filter(is_after_cursor).exclude(record_type=RecordType.SHOT)
-    rows = tombstones.values_list("revision", "record_id", "record_type").union(seasons, games, all=True)
-    return [Change(*row) for row in rows.order_by("revision")[:limit]]
+    with connection.cursor() as database_cursor:
+        database_cursor.execute(CHANGE_LIST_SQL, {"owner_id": owner_id, "cursor": cursor, "limit": limit})
+        return [Change(*row) for row in database_cursor]
 
 
 def _read_records(
-    model: type[Season | Game], json_expression: JSONObject, owner_id: UUID, record_ids: Set[UUID]
+    model: type[Season | Game], json_sql: str, owner_id: UUID, record_ids: Set[UUID]
 ) -> tuple[list[JsonObject], list[JsonObject]]:
-    """Return (records, deletions) for record_ids. An id that owner_id has neither stored nor deleted is omitted."""
+    """Return (records, deletions) for `record_ids`. An id that `owner_id` has neither stored nor deleted is omitted."""
     if not record_ids:
         return [], []
-    rows = model.objects.filter(owner_id=owner_id, id__in=record_ids)
-    records = dict(rows.order_by("revision").values_list("id", json_expression))
-    tombstones = Tombstone.objects.filter(
-        owner_id=owner_id, record_type=model.record_type, record_id__in=record_ids - records.keys()
-    )
-    return list(records.values()), list(tombstones.order_by("revision").values_list(DELETION_JSON, flat=True))
+    rows = model.objects.filter(owner_id=owner_id, id__in=record_ids).order_by("revision")
+    records = dict(rows.values_list("id", RawSQL(json_sql, [])))
+    deleted_ids = list_deleted_ids(owner_id, model.record_type, record_ids - records.keys())
+    return list(records.values()), [{"type": model.record_type, "id": record_id} for record_id in deleted_ids]

@@ -81,8 +81,8 @@ class GameWithShotsSerializer(GameSerializer):
 
 
 class DeletionSerializer(serializers.Serializer[Any]):
-    type = fields.ChoiceField(DELETION_TYPES, source="record_type")
-    id = fields.UUIDField(source="record_id")
+    type = fields.ChoiceField(DELETION_TYPES)
+    id = fields.UUIDField()
 
 
 class RejectionSerializer(ApiErrorSerializer):

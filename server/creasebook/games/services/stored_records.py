@@ -3,23 +3,23 @@ from typing import Generic, TypeVar
 from uuid import UUID
 
 from creasebook.accounts.models import User
-from creasebook.games.models import Game, Season, ShotEvent, Tombstone
+from creasebook.games.models import Game, Season, ShotEvent
 from creasebook.games.rejections import RejectionCode
+from creasebook.games.selectors import list_deleted_ids
 
 RecordT = TypeVar("RecordT", Season, Game, ShotEvent)
 ParentT = TypeVar("ParentT", Season, Game)
 
 
 class StoredRecords(Generic[RecordT]):
-    """The database state of record_ids as seen by owner, read in two queries whatever their number."""
+    """The database state of record_ids as seen by owner, read in at most two queries whatever their number."""
 
     def __init__(self, model: type[RecordT], owner: User, record_ids: Collection[UUID]) -> None:
         rows = model.objects.filter(id__in=record_ids)
-        tombstones = Tombstone.objects.filter(owner=owner, record_type=model.record_type, record_id__in=record_ids)
         self.model: type[RecordT] = model
         self.owned: dict[UUID, RecordT] = {row.id: row for row in rows if row.owner_id == owner.id}
         self.foreign_ids: set[UUID] = {row.id for row in rows if row.owner_id != owner.id}
-        self.deleted_ids: set[UUID] = set(tombstones.values_list("record_id", flat=True))
+        self.deleted_ids: set[UUID] = set(list_deleted_ids(owner.id, model.record_type, record_ids - self.owned.keys()))
 
     def write_records(self, records: Collection[RecordT]) -> None:
         """Insert the new records and overwrite the owned ones.
