@@ -16,8 +16,6 @@ const FIELD_LABELS: Partial<Record<string, string>> = {
     minutesPlayed: 'minutes played',
     x: 'shot location',
     y: 'shot location',
-    createdAt: 'date on this phone',
-    updatedAt: 'date on this phone',
 };
 
 export function formatRecordName(problem: SyncProblem): string {
@@ -73,7 +71,7 @@ export function describeProblem(problem: SyncProblem): { summary: string; advice
 
 export function describeDiscard(problem: SyncProblem): ConfirmationOptions {
     const name = formatRecordName(problem);
-    const options = { confirmLabel: 'Discard', destructive: true };
+    const options = { confirmLabel: `Discard ${problem.isOnServer ? 'changes' : problem.recordType}`, destructive: true };
     if (problem.isOnServer) {
         return {
             ...options,

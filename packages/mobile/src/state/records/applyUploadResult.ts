@@ -1,12 +1,12 @@
-import type { Game, Season, ShotEvent } from '@creasebook/shared';
+import type { Game, RecordType, Season, ShotEvent } from '@creasebook/shared';
 import { isEqual, without } from 'es-toolkit';
 
 import { attachShots, countGameChanges, getVisibleSeason } from './entries';
 import { requeueGame, requeueSeason } from './requeue';
-import type { ChangePage, RecordType, UploadBatch, UploadedDeletion } from './types';
+import type { ChangePage, UploadBatch, UploadedDeletion } from './types';
 import type { OwnerCache, Rejection } from '../../storage';
 
-/** Applies the server's verdict to each change of `batch`. An edit that has changed since it was sent stays pending. */
+/** Marks each change of `batch` as synced or rejected. An edit that has changed since it was sent stays pending. */
 export function applyUploadResult(cache: OwnerCache, batch: UploadBatch, rejections: ChangePage['rejections']): void {
     const findRejection = (type: RecordType, id: string): Rejection | null => {
         const rejection = rejections.find((candidate) => candidate.type === type && candidate.id === id);

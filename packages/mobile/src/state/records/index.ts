@@ -29,4 +29,4 @@ export {
     recordsLoaded,
     recordsReducer,
 } from './slice';
-export type { ChangePage, GameEnding, GameFields, RecordType, SeasonFields, ShotFields, UploadBatch } from './types';
+export type { ChangePage, GameEnding, GameFields, SeasonFields, ShotFields, UploadBatch } from './types';

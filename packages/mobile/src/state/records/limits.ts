@@ -1,6 +1,4 @@
-import { LIMITS } from '@creasebook/shared';
-
-import type { RecordType } from './types';
+import { LIMITS, type RecordType } from '@creasebook/shared';
 
 /** Shots are counted per game; games and seasons per account. */
 export const RECORD_LIMITS: Record<RecordType, number> = {

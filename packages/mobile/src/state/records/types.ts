@@ -1,4 +1,4 @@
-import type { Game, GameResult, GameWithShots, Season, ShotEvent } from '@creasebook/shared';
+import type { ChangesResponse, Game, GameResult, RecordType, Season, ShotEvent } from '@creasebook/shared';
 
 import type { OwnerCaches } from '../../storage';
 
@@ -8,8 +8,6 @@ export interface RecordsState {
     caches: OwnerCaches;
 }
 
-export type RecordType = 'season' | 'game' | 'shot';
-
 export type SeasonFields = Pick<Season, 'name' | 'startDate' | 'endDate'>;
 export type GameFields = Pick<Game, 'seasonId' | 'opponent' | 'startAt' | 'homeAway' | 'periodLengthMin' | 'periodCount'>;
 export type ShotFields = Pick<ShotEvent, 'period' | 'x' | 'y' | 'outcome'> & Partial<Pick<ShotEvent, 'shotType' | 'netZone'>>;
@@ -17,11 +15,6 @@ export type ShotFields = Pick<ShotEvent, 'period' | 'x' | 'y' | 'outcome'> & Par
 export interface GameEnding {
     result: GameResult;
     minutesPlayed: number;
-}
-
-export interface RecordReference {
-    type: RecordType;
-    id: string;
 }
 
 export type UploadedDeletion =
@@ -35,12 +28,7 @@ export interface UploadBatch {
     deletions: UploadedDeletion[];
 }
 
-/** One page of an owner's change feed, with the verdicts on the batch that was uploaded with it. */
-export interface ChangePage {
-    cursor: number;
-    hasMore: boolean;
-    seasons: Season[];
-    games: GameWithShots[];
-    deletions: RecordReference[];
-    rejections: (RecordReference & { code: string; fields?: Record<string, unknown> })[];
+/** One page of an owner's change feed, with the rejections from the batch that was uploaded with it. */
+export interface ChangePage extends ChangesResponse {
+    rejections: { type: RecordType; id: string; code: string; fields?: Record<string, unknown> }[];
 }

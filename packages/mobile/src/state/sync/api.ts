@@ -1,3 +1,4 @@
+import type { SyncRequest } from '@creasebook/shared';
 import { isPlainObject, omit } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -7,18 +8,23 @@ import type { ChangePage, UploadBatch } from '../records';
 import { requestApi } from '../session';
 import type { AppThunk } from '../types';
 
-const referenceSchema = z.object({ type: z.enum(['season', 'game', 'shot']), id: z.string() });
+const rejectionSchema = z.object({
+    type: z.enum(['season', 'game', 'shot']),
+    id: z.string(),
+    code: z.string(),
+    fields: z.record(z.string(), z.unknown()).optional(),
+});
 
 const feedSchema = z.object({
     cursor: z.int().nonnegative(),
     hasMore: z.boolean(),
     seasons: z.array(seasonSchema),
     games: z.array(gameWithShotsSchema),
-    deletions: z.array(referenceSchema),
+    deletions: z.array(z.object({ type: z.enum(['season', 'game']), id: z.string() })),
 });
 
 const syncResponseSchema = feedSchema.extend({
-    rejections: z.array(referenceSchema.extend({ code: z.string(), fields: z.record(z.string(), z.unknown()).optional() })),
+    rejections: z.array(rejectionSchema),
 });
 
 /** A response marks changes as synced and is then stored, so it is validated first. */
@@ -33,7 +39,7 @@ function parseResponse<Body>(schema: z.ZodType<Body>, body: unknown): Body {
 export function postSync(userId: string, cursor: number, batch: UploadBatch): AppThunk<Promise<ChangePage>> {
     return async (dispatch) => {
         const deletions = batch.deletions.map((deletion) => (deletion.type === 'shot' ? omit(deletion, ['gameId']) : deletion));
-        const data = { ...batch, deletions, cursor };
+        const data: SyncRequest = { ...batch, deletions, cursor };
         return parseResponse(
             syncResponseSchema,
             await dispatch(requestApi<unknown>(userId, { method: 'POST', url: '/sync', data }))

@@ -16,15 +16,29 @@ function listNames<Steps extends object>(steps: Steps) {
     return Object.keys(steps) as (keyof Steps)[];
 }
 
-/** A user's action on one phone, followed by an event on either phone. Repeated names are generated more often. */
+/** A user's action, usually followed by a network or process event. Repeated values are generated more often. */
 const stepArbitrary = fc.record({
-    userStep: fc.constantFrom('recordShot', 'recordShot', 'recordShot', 'editShot', 'createGame', ...listNames(USER_STEPS)),
-    userPhoneIndex: fc.nat(1),
+    userStep: fc.constantFrom(
+        'recordShot',
+        'recordShot',
+        'recordShot',
+        'editShot',
+        'editShot',
+        'createGame',
+        ...listNames(USER_STEPS)
+    ),
     clockOffsetMs: fc.constantFrom(0, 0, 1, -60_000, 60_000, ONE_YEAR_MS, -ONE_YEAR_MS),
-    deviceStep: fc.option(fc.constantFrom('sync', 'sync', ...listNames(DEVICE_STEPS))),
-    devicePhoneIndex: fc.nat(1),
-    choice: fc.nat(59),
+    deviceStep: fc.option(
+        fc.constantFrom('sync', 'sync', 'delayResponse', 'deliverDelayed', 'deliverDelayed', ...listNames(DEVICE_STEPS))
+    ),
+    choice: fc.oneof(fc.constant(0), fc.nat(59)),
 });
+
+/** Steps come in runs on one phone, because most races need several consecutive steps on the same record. */
+const sequenceArbitrary = fc.array(
+    fc.record({ phoneIndex: fc.nat(1), steps: fc.array(stepArbitrary, { minLength: 1, maxLength: 7 }) }),
+    { maxLength: 14, size: 'max' }
+);
 
 type GeneratedStep = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -51,16 +65,16 @@ async function startSimulation() {
 
 type Simulation = Awaited<ReturnType<typeof startSimulation>>;
 
-async function runStep({ phones, log, holds }: Simulation, step: GeneratedStep, stepNumber: number) {
+async function runStep({ log, holds }: Simulation, phone: HeadlessPhone, step: GeneratedStep, stepNumber: number) {
     const applyToOne: StepContext['applyToOne'] = (items, action) => {
         if (items.length > 0) {
-            action(items[step.choice % items.length]);
+            action(items.at(-1 - (step.choice % items.length))!);
         }
     };
-    const context = { log, holds, stepNumber, applyToOne };
-    runWithClockOffset(step.clockOffsetMs, () => USER_STEPS[step.userStep]({ ...context, phone: phones[step.userPhoneIndex] }));
+    const context = { phone, log, holds, stepNumber, applyToOne };
+    runWithClockOffset(step.clockOffsetMs, () => USER_STEPS[step.userStep](context));
     if (step.deviceStep) {
-        await DEVICE_STEPS[step.deviceStep]({ ...context, phone: phones[step.devicePhoneIndex] });
+        await DEVICE_STEPS[step.deviceStep](context);
         await flushPromises();
     }
 }
@@ -127,10 +141,13 @@ function expectNoLossOrReturn({ phones: [phone], log }: Simulation) {
 it(
     'two phones and the server converge, with no stored shot lost and nothing deleted restored',
     async () => {
-        const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 50, size: 'max' }), async (steps) => {
+        const property = fc.asyncProperty(sequenceArbitrary, async (sequence) => {
             const simulation = await startSimulation();
-            for (const [index, step] of steps.entries()) {
-                await runStep(simulation, step, index + 1);
+            let stepNumber = 0;
+            for (const { phoneIndex, steps } of sequence) {
+                for (const step of steps) {
+                    await runStep(simulation, simulation.phones[phoneIndex], step, ++stepNumber);
+                }
             }
             await settleSimulation(simulation);
 
