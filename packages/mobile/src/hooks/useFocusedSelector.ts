@@ -6,7 +6,8 @@ import type { RootState } from '../state/types';
 
 /**
  * `useAppSelector` for a screen that stays mounted under another. While the screen is not focused, `selector` does not run
- * and its last result is returned, so a shot recorded on Live Rink causes no work here.
+ * and its last result is returned, so a shot recorded on Live Rink causes no work here. `selector` must return the same
+ * reference for the same state.
  */
 export function useFocusedSelector<Result extends object>(selector: (state: RootState) => Result): Result {
     const store = useAppStore();

@@ -1,6 +1,7 @@
 import type { Game } from '@creasebook/shared';
 
-import { formatMatchup, formatRelativeDateTime } from '../formatting';
+import { formatInlineStartTime } from '../components/games/gameDescriptions';
+import { formatMatchup } from '../formatting';
 import { useAppDispatch } from '../state/hooks';
 import { startGame, updateGame } from '../state/records';
 import { useConfirmation } from './useConfirmation';
@@ -20,7 +21,7 @@ export function useStartGame(): (game: Game) => Promise<boolean> {
         if (isEarly) {
             const isConfirmed = await requestConfirmation({
                 title: 'Start this game early?',
-                message: `${formatRelativeDateTime(game.startAt, Date.now())} ${formatMatchup(game)}. Its start time will change to now.`,
+                message: `The game ${formatMatchup(game)} is set for ${formatInlineStartTime(game, new Date())}. Its start time will change to now.`,
                 confirmLabel: 'Start now',
                 cancelLabel: 'Not yet',
             });

@@ -3,15 +3,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../styles';
 
-const MIN_FIELD_WIDTH = 136;
+/** Fits the longest date, such as "Aug 31, 2027", on one line. */
+export const DATE_FIELD_WIDTH = 152;
 
-/** Lays out form fields in equal columns, and stacks them when the font scale leaves too little width. */
-export function FieldRow({ children }: PropsWithChildren): ReactElement {
+/** Lays out controls in equal columns, and stacks them when each cannot have `minWidth` at the current font scale. */
+export function FieldRow({ minWidth = 136, children }: PropsWithChildren<{ minWidth?: number }>): ReactElement {
     const { fontScale } = useWindowDimensions();
     return (
         <View style={styles.row}>
             {Children.map(children, (field) => (
-                <View style={[styles.column, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>{field}</View>
+                <View style={[styles.column, { flexBasis: minWidth * fontScale }]}>{field}</View>
             ))}
         </View>
     );

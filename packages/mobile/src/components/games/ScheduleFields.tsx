@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { DateTimeField, SelectField } from '../common';
-import { FieldRow } from './FieldRow';
+import { DATE_FIELD_WIDTH, FieldRow } from './FieldRow';
 import { chooseSeasonId } from './gameDefaults';
 import type { GameFormValues } from './gameFormSchema';
 
@@ -21,7 +21,7 @@ export function StartTimeFields({ seasons }: ScheduleFieldProps): ReactElement {
     }
 
     return (
-        <FieldRow>
+        <FieldRow minWidth={DATE_FIELD_WIDTH}>
             <DateTimeField label="Date" mode="date" value={field.value} error={fieldState.error?.message} onChange={changeDate} />
             <DateTimeField label="Time" mode="time" value={field.value} onChange={field.onChange} />
         </FieldRow>

@@ -2,11 +2,16 @@ import { type Game, type GameFormat, isShutout, type ShotTotals } from '@creaseb
 import moment from 'moment';
 
 import { formatSaveCount } from '../../charts';
-import { formatDate, formatMonthDay } from '../../formatting';
+import { formatDate, formatMonthDay, formatRelativeDateTime } from '../../formatting';
 
 /** "Jan 9", or "Jan 9, 2025" for a date that is at least a year from now. */
 export function formatGameDate(startAt: string): string {
     return moment().diff(startAt, 'years') === 0 ? formatMonthDay(startAt) : formatDate(startAt);
+}
+
+/** "today, 4:30 PM" or "Sunday, 9:00 AM", for the middle of a sentence. */
+export function formatInlineStartTime(game: Pick<Game, 'startAt'>, now: Date): string {
+    return formatRelativeDateTime(game.startAt, now).replace(/^(Today|Tomorrow|Yesterday)/, (day) => day.toLowerCase());
 }
 
 /** "24 of 28" or "No shots" */

@@ -19,7 +19,7 @@ export function StaleGameCard({ game, now }: GameCardProps): ReactElement {
                 game={game}
                 description={`${formatRelativeDateTime(game.startAt, now)} · ${formatCount(game.shots, 'shot')}`}
             />
-            <FieldRow>
+            <FieldRow minWidth={120}>
                 <AppButton
                     compact
                     variant="outlined"

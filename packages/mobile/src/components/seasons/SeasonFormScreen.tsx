@@ -5,7 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { SeasonFields } from '../../state/records';
 import { AppButton, DateTimeField, FormTextField } from '../common';
-import { FieldRow } from '../games';
+import { DATE_FIELD_WIDTH, FieldRow } from '../games';
 import { Screen } from '../layout';
 import { seasonFormSchema, type SeasonFormValues } from './seasonFormSchema';
 
@@ -30,11 +30,11 @@ export function SeasonFormScreen({ title, defaultValues, onSave, children }: Sea
                 control={form.control}
                 name="name"
                 label="Season name"
-                hint="Add the team or age group if you like, such as U13."
+                hint="You can add an age group, such as U13."
                 autoCorrect={false}
                 returnKeyType="done"
             />
-            <FieldRow>
+            <FieldRow minWidth={DATE_FIELD_WIDTH}>
                 {DATE_FIELDS.map(({ name, label }) => (
                     <Controller
                         key={name}

@@ -30,9 +30,14 @@ export function toSeasonFormValues({ name, startDate, endDate }: SeasonFields): 
     return { name, startDate: moment(startDate).toDate(), endDate: moment(endDate).toDate() };
 }
 
-/** Returns the September-to-August season that contains `today`, named like "2026–27". */
-export function createNewSeasonValues(today: Date): SeasonFormValues {
+/** Returns the September-to-August season that contains `today`, named like "2026–27", or the next one if that name is in use. */
+export function createNewSeasonValues(today: Date, existingNames: readonly string[]): SeasonFormValues {
     const startYear = today.getMonth() >= SEPTEMBER ? today.getFullYear() : today.getFullYear() - 1;
+    const values = createValuesForYear(startYear);
+    return existingNames.some((name) => name.startsWith(values.name)) ? createValuesForYear(startYear + 1) : values;
+}
+
+function createValuesForYear(startYear: number): SeasonFormValues {
     return {
         name: `${startYear}–${String(startYear + 1).slice(-2)}`,
         startDate: new Date(startYear, SEPTEMBER, 1),

@@ -2,9 +2,9 @@ import type { GameResult, GameWithShots } from '@creasebook/shared';
 import { orderBy } from 'es-toolkit';
 import moment from 'moment';
 
-import { formatMatchup, formatRelativeDateTime } from '../../formatting';
+import { formatMatchup } from '../../formatting';
 import type { Goaltender } from '../../state/sharing';
-import { describeSaves, formatGameDate } from '../games/gameDescriptions';
+import { describeSaves, formatGameDate, formatInlineStartTime } from '../games/gameDescriptions';
 import { groupGamesByPhase } from '../games/gameSchedule';
 
 export interface GoaltenderActivity {
@@ -31,7 +31,7 @@ function describeSchedule(latestGame: GameWithShots | undefined, nextGame: GameW
     if (latestGame && (latestGame.status === 'live' || !isNextGameSoon)) {
         return describeStartedGame(latestGame);
     }
-    return nextGame ? `Next game ${formatRelativeDateTime(nextGame.startAt, now)}` : 'No games yet';
+    return nextGame ? `Next game ${formatInlineStartTime(nextGame, now)}` : 'No games yet';
 }
 
 /** `games` are ordered oldest first. */

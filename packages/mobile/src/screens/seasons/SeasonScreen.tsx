@@ -37,11 +37,16 @@ function SeasonGames({ season }: { season: Season }): ReactElement {
             title={season.name}
             subtitle={summary.gameCount > 0 ? describeSeasonSummary(summary) : formatSeasonDates(season)}
             actions={
-                <HeaderButton
-                    icon="pencil-outline"
-                    label="Edit season"
-                    onPress={() => router.navigate(`/season/${season.id}/edit`)}
-                />
+                <>
+                    {summary.gameCount > 0 && (
+                        <HeaderButton icon="export-variant" label="Share season report" onPress={() => shareSeasonReport(season)} />
+                    )}
+                    <HeaderButton
+                        icon="pencil-outline"
+                        label="Edit season"
+                        onPress={() => router.navigate(`/season/${season.id}/edit`)}
+                    />
+                </>
             }
             headerContent={<SeasonFigures summary={summary} />}
             games={games}

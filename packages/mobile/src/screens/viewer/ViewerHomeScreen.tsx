@@ -1,6 +1,7 @@
 import type { ShareLink } from '@creasebook/shared';
 import { zipWith } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { EmptyState, showToast } from '../../components/common';
@@ -21,6 +22,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectGames } from '../../state/records';
 import { refreshLinksAndRecords, selectLostLinks, selectViewedGoaltendersOfUser } from '../../state/sharing';
+import { spacing } from '../../styles';
 
 export function ViewerHomeScreen(): ReactElement {
     const dispatch = useAppDispatch();
@@ -59,13 +61,15 @@ export function ViewerHomeScreen(): ReactElement {
                 listHeader={headerCards.length > 0 && headerCards}
                 renderRow={(activity) => <GoaltenderRow activity={activity} now={now} />}
                 emptyState={
-                    <ShareLinkLoader userId={user.id} subject="goaltenders">
-                        <EmptyState
-                            icon="account-group"
-                            title="Ask your goaltender for an invite code"
-                            message="They can make one in their Sharing tab."
-                        />
-                    </ShareLinkLoader>
+                    <View style={styles.emptyState}>
+                        <ShareLinkLoader userId={user.id} subject="goaltenders">
+                            <EmptyState
+                                icon="account-group"
+                                title="Ask your goaltender for an invite code"
+                                message="It’s in their Sharing tab."
+                            />
+                        </ShareLinkLoader>
+                    </View>
                 }
                 listFooter={<EnterCodeCard onRedeemed={confirmRedemption} />}
                 onRefresh={() => dispatch(refreshLinksAndRecords(user.id))}
@@ -76,3 +80,8 @@ export function ViewerHomeScreen(): ReactElement {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    // Does not grow, so the code field stays above the keyboard.
+    emptyState: { alignSelf: 'center', width: '100%', maxWidth: 288, paddingTop: spacing.sm },
+});

@@ -5,7 +5,11 @@ describe('createNewSeasonValues', () => {
         ['2027-08-31T23:00', { name: '2026–27', startDate: '2026-09-01', endDate: '2027-08-31' }],
         ['2027-09-01T00:00', { name: '2027–28', startDate: '2027-09-01', endDate: '2028-08-31' }],
     ])('prefills the season that contains %s', (today, expected) => {
-        expect(seasonFormSchema.parse(createNewSeasonValues(new Date(today)))).toEqual(expected);
+        expect(seasonFormSchema.parse(createNewSeasonValues(new Date(today), []))).toEqual(expected);
+    });
+
+    it('prefills the next season once the current one exists', () => {
+        expect(createNewSeasonValues(new Date('2027-08-15T12:00'), ['2026–27 U13']).name).toBe('2027–28');
     });
 });
 

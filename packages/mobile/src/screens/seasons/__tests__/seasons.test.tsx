@@ -130,6 +130,14 @@ describe('a season’s games', () => {
         expect(screen.getByText('vs Eastview Kings')).toBeOnTheScreen();
     });
 
+    it('shares the season report', async () => {
+        const { phone } = await openSeason();
+
+        await pressButton('Share season report');
+
+        expect(phone.share.sharePdf).toHaveBeenCalledWith(expect.objectContaining({ html: expect.stringContaining('2026–27') }));
+    });
+
     it('explains that an unknown season is missing', async () => {
         await renderGoaltender('/season/unknown');
 
