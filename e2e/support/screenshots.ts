@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { OUTPUT_DIRECTORY } from './environment';
 
@@ -50,13 +50,14 @@ async function checkAccessibility(page: Page, description: string) {
 }
 
 /** Saves the current screen as `output/screenshots/<name>.<size>.<scheme>.png` for every size and colour scheme. */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, scrollTarget?: Locator) {
     await page.mouse.move(0, 0);
     for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
         await page.setViewportSize(viewport);
         for (const colorScheme of ['dark', 'light'] as const) {
             await page.emulateMedia({ colorScheme });
             await waitForLayout(page);
+            await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
             await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'screenshots', `${name}.${sizeName}.${colorScheme}.png`) });
             if (sizeName === 'phone') {
                 await checkAccessibility(page, `${name} in ${colorScheme} mode`);

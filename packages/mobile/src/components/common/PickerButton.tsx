@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
         borderRadius: radius.control,
         borderWidth: 1,
     },
-    fieldButton: { minHeight: 48, paddingLeft: spacing.lg },
+    // The height of Paper's outlined TextInput.
+    fieldButton: { minHeight: 56, paddingLeft: spacing.lg },
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
     value: { flexShrink: 1 },
 });

@@ -22,6 +22,8 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
         <ScreenFrame {...screenProps}>
             <FlatList
                 {...scrollProps}
+                // Android's default can detach a focused input in the header or footer when the keyboard opens.
+                removeClippedSubviews={false}
                 data={items}
                 renderItem={({ item, index }) => (
                     <RowGroupItem index={index} rowCount={items.length}>

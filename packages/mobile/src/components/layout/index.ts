@@ -4,3 +4,4 @@ export * from './NotFoundScreen';
 export * from './Screen';
 export * from './ScreenFrame';
 export * from './ScreenHeader';
+export * from './useScrollProps';
