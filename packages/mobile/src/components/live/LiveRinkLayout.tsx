@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { useAppSelector } from '../../state/hooks';
+import { selectPreferences } from '../../state/preferences';
 import { spacing, useAppTheme } from '../../styles';
 import { Card } from '../common';
 import { SyncBanner } from '../sync';
@@ -16,13 +18,13 @@ interface LiveRinkLayoutProps {
     controls: ReactNode;
     /** Covers `controls` from the bottom of the screen. */
     sheet?: ReactNode;
-    /** Shown in a card over the far end of the rink, or above `controls` on a tablet. */
+    /** Shown in a card at the far end of the rink, or above `controls` on a tablet. It never covers the defending end. */
     prompt?: ReactNode;
 }
 
 const SIDEBAR_WIDTH = 380;
 
-/** A page that never scrolls. The sync banner, `sheet` and `prompt` are overlays, so none of them resizes the rink. */
+/** A page that never scrolls. The sync banner and `sheet` are overlays, so neither resizes the rink. */
 export function LiveRinkLayout({ header, renderRink, sidebar, controls, sheet, prompt }: LiveRinkLayoutProps): ReactElement {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
@@ -30,15 +32,17 @@ export function LiveRinkLayout({ header, renderRink, sidebar, controls, sheet, p
     const [sheetHeight, setSheetHeight] = useState(0);
     const [controlsHeight, setControlsHeight] = useState(0);
     const coveredHeight = sheet && !isTablet ? Math.max(0, sheetHeight - controlsHeight) : 0;
-    const promptCard = prompt ? <Card style={styles.prompt}>{prompt}</Card> : null;
+    const isZoomed = useAppSelector((state) => selectPreferences(state).rinkView !== 'full');
+    const isPromptAboveRink = Boolean(prompt) && isZoomed && !isTablet;
+    const promptCard = prompt ? <Card style={[styles.prompt, { borderColor: colors.outline }]}>{prompt}</Card> : null;
 
     return (
         <View style={[styles.fill, { backgroundColor: colors.background }]}>
             {header}
             <View style={[styles.fill, isTablet && styles.columns]}>
-                <View style={styles.fill}>
+                <View style={styles.rinkColumn}>
                     {renderRink(coveredHeight)}
-                    <View style={styles.overlays}>
+                    <View style={!isPromptAboveRink && styles.overlays}>
                         <SyncBanner />
                         {!isTablet && promptCard}
                     </View>
@@ -70,6 +74,8 @@ export function LiveRinkLayout({ header, renderRink, sidebar, controls, sheet, p
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     columns: { flexDirection: 'row' },
+    // Reversed, so that the banner and prompt are painted after the rink and laid out above it.
+    rinkColumn: { flex: 1, flexDirection: 'column-reverse' },
     overlays: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
     prompt: { margin: spacing.sm, padding: spacing.sm },
     footer: { borderTopWidth: 1 },

@@ -24,7 +24,7 @@ export function NetZonePrompt({ catchingHand, onSelectZone, onSkip }: NetZonePro
             </View>
             <View style={styles.details}>
                 <Text variant="titleSmall" aria-live="polite" maxFontSizeMultiplier={1.1} style={styles.question}>
-                    Where did it go in?
+                    Where did it go&nbsp;in?
                 </Text>
                 <ChoiceChip label="Skip" onPress={onSkip} />
             </View>

@@ -8,19 +8,20 @@ import {
 } from '@creasebook/shared';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
-import { calculateRinkLayout, NET_LABEL_HEIGHT, type RinkLayout } from './calculateRinkLayout';
+import { calculateRinkLayout, type RinkLayout } from './calculateRinkLayout';
 import { type GameRinkContent, GameRinkDrawing } from './GameRinkDrawing';
+import { NetLabel, RinkHint } from './RinkCaptions';
 import { type RinkTool, RinkToolbar } from './RinkToolbar';
 import { RinkTouchLayer } from './RinkTouchLayer';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { MIN_TOUCH_TARGET, useAppTheme } from '../../styles';
+import { MIN_TOUCH_TARGET } from '../../styles';
 
 export interface RinkPanelProps extends GameRinkContent {
     /** The rink's accessibility label. */
     label: string;
     goaltenderName: string;
+    hint?: string;
     view: RinkView;
     onChangeView: (view: RinkView) => void;
     /** Tools shown before the zoom tool. */
@@ -48,6 +49,7 @@ function MeasuredRinkPanel({ size, ...props }: RinkPanelProps & { size: Size }):
     const {
         label,
         goaltenderName,
+        hint,
         view,
         onChangeView,
         tools = [],
@@ -56,7 +58,6 @@ function MeasuredRinkPanel({ size, ...props }: RinkPanelProps & { size: Size }):
         onLongPressShot,
         ...content
     } = props;
-    const { colors } = useAppTheme();
     const isReducedMotion = useReducedMotion();
     const [translateY] = useState(() => new Animated.Value(0));
     const layout = calculateRinkLayout(size, view);
@@ -97,15 +98,8 @@ function MeasuredRinkPanel({ size, ...props }: RinkPanelProps & { size: Size }):
                         <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill} />
                     )}
                 </View>
-                <Text
-                    variant="labelSmall"
-                    numberOfLines={1}
-                    ellipsizeMode="middle"
-                    allowFontScaling={false}
-                    style={[styles.netLabel, { color: colors.onSurfaceVariant }]}
-                >
-                    {goaltenderName}’s net
-                </Text>
+                {hint !== undefined && <RinkHint text={hint} layout={layout} />}
+                <NetLabel goaltenderName={goaltenderName} />
             </Animated.View>
             <RinkToolbar tools={[...tools, zoomTool]} position={layout.toolbarPosition} />
         </>
@@ -133,5 +127,4 @@ export function RinkPanel(props: RinkPanelProps): ReactElement {
 const styles = StyleSheet.create({
     panel: { flex: 1, overflow: 'hidden' },
     rink: { position: 'absolute' },
-    netLabel: { lineHeight: NET_LABEL_HEIGHT, textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
 import { convertTouchToLocation, type RinkLocation } from '@creasebook/shared';
 import { type ReactElement, useRef } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet } from 'react-native';
+import { AccessibilityInfo, type GestureResponderEvent, Pressable, StyleSheet } from 'react-native';
 
 import type { RinkLayout } from './calculateRinkLayout';
 
@@ -10,6 +10,8 @@ interface RinkTouchLayerProps {
     onPress: (location: RinkLocation) => void;
     onLongPress: (location: RinkLocation) => void;
 }
+
+const SCREEN_READER_HINT = 'To place a shot with a screen reader, choose a named area in Shots.';
 
 /** A childless Pressable over the drawing: `locationX` is relative to the touched view, so a child would offset it. */
 export function RinkTouchLayer({ layout, label, onPress, onLongPress }: RinkTouchLayerProps): ReactElement {
@@ -33,7 +35,9 @@ export function RinkTouchLayer({ layout, label, onPress, onLongPress }: RinkTouc
         <Pressable
             role="button"
             aria-label={label}
-            accessibilityHint="Tap where the shot came from. Shots can also be added by area from the Shots list."
+            accessibilityHint={SCREEN_READER_HINT}
+            // Without this handler VoiceOver simulates a touch at the centre of the view, which would become a location.
+            onAccessibilityTap={() => AccessibilityInfo.announceForAccessibility(SCREEN_READER_HINT)}
             onPressIn={storeLocation}
             onPress={() => reportLocation(onPress)}
             onLongPress={() => reportLocation(onLongPress)}

@@ -104,7 +104,7 @@ export function ShotForm({ game, goaltender, draft, onChange, periodAction }: Sh
                 <ShotTypeChips layout="grid" value={draft.shotType} onChange={(shotType) => onChange({ ...draft, shotType })} />
             </Field>
             {draft.outcome === 'goal' && (
-                <Field label="Where it went in" hint="As the shooter sees it.">
+                <Field label="Where it went in, as the shooter sees it">
                     <View style={styles.net}>
                         <NetDrawing
                             catchingHand={goaltender.catchingHand}
@@ -121,5 +121,5 @@ export function ShotForm({ game, goaltender, draft, onChange, periodAction }: Sh
 
 const styles = StyleSheet.create({
     rink: { height: 220, borderRadius: radius.card },
-    net: { width: 200 },
+    net: { width: 240, alignSelf: 'center' },
 });

@@ -22,7 +22,7 @@ function fitRink(container: Size, view: RinkView, toolbarPosition: ToolbarPositi
     const { full: fullBox, [view]: requiredBox } = RINK_VIEW_BOXES;
 
     const pointsPerFoot = Math.min((right - MARGIN) / requiredBox.width, (bottom - MARGIN) / requiredBox.height);
-    const visibleFeet = Math.min(fullBox.height, (bottom - MARGIN) / pointsPerFoot);
+    const visibleFeet = Math.min(fullBox.height, bottom / pointsPerFoot);
     const width = fullBox.width * pointsPerFoot;
     const height = visibleFeet * pointsPerFoot;
 

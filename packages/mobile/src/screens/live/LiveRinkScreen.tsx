@@ -65,7 +65,7 @@ function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
         <>
             {isQuickSaveEnabled && <QuickSaveBar shots={game.shotEvents} onChange={logging.updateShot} prompt={prompt} />}
             <RinkActions game={game} onUndo={logging.undoShot} />
-            {logging.closedSheetCount > 0 && <DoubleTapGuard key={logging.closedSheetCount} />}
+            <DoubleTapGuard key={logging.closedSheetCount} />
         </>
     );
 
@@ -75,6 +75,7 @@ function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
                 game={game}
                 goaltender={goaltender}
                 period={period}
+                hint={game.shots === 0 && !pendingLocation ? 'Tap where the\nshot came from' : undefined}
                 highlightedLocation={pendingLocation}
                 coveredHeight={coveredHeight}
                 tools={[

@@ -27,7 +27,12 @@ function Scoresheet({ game }: GameScreenProps): ReactElement {
     const confirmAndStartGame = useStartGame();
     const isShortWindow = useIsShortWindow();
     const isScheduled = game.status === 'scheduled';
-    const form = useForm({ resolver: zodResolver(createScoresheetSchema(game)), defaultValues: createScoresheetValues(game) });
+    const form = useForm({
+        resolver: zodResolver(createScoresheetSchema(game)),
+        // Unedited fields follow the store, so that saving does not delete shots that another phone has added meanwhile.
+        values: createScoresheetValues(game),
+        resetOptions: { keepDirtyValues: true },
+    });
     const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
     async function saveScoresheet({ rows }: { rows: ScoresheetRow[] }): Promise<void> {

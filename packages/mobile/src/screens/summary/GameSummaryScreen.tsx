@@ -1,4 +1,5 @@
 import { formatMinutes, type GameWithShots, getRegulationMinutes, isGameStale } from '@creasebook/shared';
+import moment from 'moment';
 import type { ReactElement } from 'react';
 
 import { GameBadges } from '../../components/achievements';
@@ -13,9 +14,9 @@ import { useShareReport } from '../../hooks/useShareReport';
 import { useAppDispatch } from '../../state/hooks';
 import { syncNow } from '../../state/sync';
 
-/** "Win · Jan 9 · 45 of 45 min", or the status and date of a game that is not final. */
+/** "Win · Sat, Jan 9 · 45 of 45 min", or the status and date of a game that is not final. */
 function describeGame(game: GameWithShots, isStale: boolean): string {
-    const date = formatGameDate(game.startAt);
+    const date = `${moment(game.startAt).format('ddd')}, ${formatGameDate(game.startAt)}`;
     if (game.status === 'scheduled') {
         return `Scheduled · ${date}`;
     }

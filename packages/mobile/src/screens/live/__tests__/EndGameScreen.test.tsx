@@ -19,7 +19,7 @@ it('ends the game with the regulation minutes and opens Game Summary', async () 
     await finishAsWin();
 
     expect(getGame()).toMatchObject({ status: 'final', result: 'win', minutesPlayed: 45 });
-    expect(screen.getByText('Win · Jan 16 · 45 of 45 min')).toBeOnTheScreen();
+    expect(screen.getByText('Win · Sat, Jan 16 · 45 of 45 min')).toBeOnTheScreen();
 });
 
 it('returns from Game Summary to Home, not to the rink', async () => {

@@ -116,9 +116,9 @@ describe('the shot sheet', () => {
 describe('the rink', () => {
     it.each([
         { width: 364, height: 533, isZoomed: false, locationX: 53.75, locationY: 425 },
-        { width: 364, height: 533, isZoomed: true, locationX: 86, locationY: 321 },
+        { width: 364, height: 533, isZoomed: true, locationX: 86, locationY: 329 },
         { width: 345, height: 331, isZoomed: false, locationX: 32.25, locationY: 255 },
-        { width: 345, height: 331, isZoomed: true, locationX: 64.5, locationY: 207 },
+        { width: 345, height: 331, isZoomed: true, locationX: 64.5, locationY: 215 },
     ])(
         'stores the same face-off dot at $width × $height with isZoomed=$isZoomed',
         async ({ isZoomed, locationX, locationY, ...size }) => {

@@ -50,7 +50,7 @@ describe('a final game', () => {
         await enterText('Minutes played', '30');
         await pressButton('Save changes');
 
-        expect(screen.getByText('Tie · Jan 16 · 30 of 45 min')).toBeOnTheScreen();
+        expect(screen.getByText('Tie · Sat, Jan 16 · 30 of 45 min')).toBeOnTheScreen();
     });
 
     it('stays final while its shots are edited', async () => {
