@@ -32,13 +32,11 @@ export const EMBLEMS: Record<BadgeFamily, EmblemLayer[]> = {
             path: 'M21.5 0c.5 7 5 10.5 8.5 15 2.5 3.2 4 6.5 4 10.5a14 14 0 0 1-28 0c0-4.5 2-8.5 5.2-11.5.4 3 1.6 4.9 3.5 5.8C13.8 12 16 5 21.5 0ZM20.6 21.5c-3.6 3-6.2 5.7-6.2 8.9a5.6 5.6 0 0 0 11.2 0c0-3.4-3.9-5-5-8.9Z',
         },
     ],
-    // A catching glove: the hand, the cuff and the webbing.
+    // A stopped puck.
     career_saves: [
-        {
-            path: 'M12.5 31C6.5 27 2 20 1 13.5c-.5-3.3 3.7-4.8 5.7-2.2l7.5 10.2c1.8 2.4 5.8 1.2 5.8-1.8V5c0-2.5 2-4.2 4.5-3.8C33 2.5 39 9 39 17c0 6-3 11-7.5 14Z',
-        },
-        { path: 'M11.5 33h21v4.5a2 2 0 0 1-2 2h-17a2 2 0 0 1-2-2Z' },
-        { path: 'M3.5 11Q9 2.5 21 3M7 14Q11.5 9 20.5 9M11 19Q14 15 20.5 15M11 5l5.5 17', strokeWidth: 1.8 },
+        { path: 'M1 19a19 7.5 0 1 1 38 0 19 7.5 0 1 1-38 0Z' },
+        { path: 'M1 23.5C4 27 11.5 28.8 20 28.8S36 27 39 23.5V31.5a19 7.5 0 0 1-38 0Z' },
+        { path: 'M20 1.5v6M8 4l3 4.5M32 4l-3 4.5', strokeWidth: 2.6 },
     ],
     // Crossed goalie sticks.
     games_played: [

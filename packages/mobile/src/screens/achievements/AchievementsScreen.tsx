@@ -60,5 +60,5 @@ export function AchievementsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    earnedCount: { flexDirection: 'row', gap: spacing.xs, marginRight: spacing.sm },
+    earnedCount: { flexDirection: 'row', gap: 6, marginRight: spacing.sm },
 });
