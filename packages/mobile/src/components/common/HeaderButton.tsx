@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -12,7 +12,7 @@ interface HeaderButtonProps {
 }
 
 /** An icon button on the scoreboard header. */
-export function HeaderButton({ icon, label, onPress }: HeaderButtonProps): ReactElement {
+export const HeaderButton = memo(function HeaderButton({ icon, label, onPress }: HeaderButtonProps): ReactElement {
     return (
         <TouchableRipple
             borderless
@@ -25,7 +25,7 @@ export function HeaderButton({ icon, label, onPress }: HeaderButtonProps): React
             <Icon name={icon} color={brandColors.onScoreboard} size={24} />
         </TouchableRipple>
     );
-}
+});
 
 const styles = StyleSheet.create({
     button: {

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -10,6 +10,6 @@ interface IconProps {
 }
 
 /** A decorative icon. The control that contains it provides the accessibility label. */
-export function Icon({ name, color, size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, color, size = 22 }: IconProps): ReactElement {
     return <MaterialCommunityIcons name={name} color={color} size={size} aria-hidden />;
-}
+});

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Figure, Overline } from './Typography';
@@ -15,6 +15,17 @@ export interface ScoreboardFigure {
 const DIGIT_WIDTH_RATIO = 0.46;
 const RESERVED_WIDTH_PER_FIGURE = 24;
 
+const LabelledFigure = memo(function LabelledFigure({ label, value, isAccent, size }: ScoreboardFigure & { size: number }) {
+    return (
+        <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+            <Figure size={size} allowFontScaling={false} color={isAccent ? brandColors.accent : brandColors.onScoreboard}>
+                {value}
+            </Figure>
+            <Overline color={brandColors.onScoreboardVariant}>{label}</Overline>
+        </View>
+    );
+});
+
 /** A row of figures on the scoreboard colour. Each has the accessibility label "<label>: <value>". */
 export function ScoreboardFigures({ figures, size = 42 }: { figures: ScoreboardFigure[]; size?: number }): ReactElement {
     const { width } = useWindowDimensions();
@@ -24,17 +35,8 @@ export function ScoreboardFigures({ figures, size = 42 }: { figures: ScoreboardF
 
     return (
         <View style={styles.row}>
-            {figures.map(({ label, value, isAccent }) => (
-                <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
-                    <Figure
-                        size={fittedSize}
-                        allowFontScaling={false}
-                        color={isAccent ? brandColors.accent : brandColors.onScoreboard}
-                    >
-                        {value}
-                    </Figure>
-                    <Overline color={brandColors.onScoreboardVariant}>{label}</Overline>
-                </View>
+            {figures.map((figure) => (
+                <LabelledFigure key={figure.label} {...figure} size={fittedSize} />
             ))}
         </View>
     );
