@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import type { GameWithShots, ShotEvent } from '@creasebook/shared';
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
 import { generateCareer } from '../../packages/mobile/dev/demo/generateCareer';
 import { linkViewer } from '../../packages/mobile/dev/demo/seedClient';

@@ -1,5 +1,6 @@
-import type { GameWithShots, ShotEvent } from '@creasebook/shared';
 import { randomUUID } from 'node:crypto';
+
+import type { GameWithShots, ShotEvent } from '@creasebook/shared';
 
 import { buildGame } from '../../shared/src/__tests__/builders';
 import { generateCareer } from '../dev/demo/generateCareer';

@@ -95,19 +95,27 @@ export function useShotLogging(game: GameWithShots): ShotLogging {
         }
     }
 
-    function undoShot(): void {
+    // These three are stable, so that the memoized controls that receive them do not render again for each shot.
+    const selectPeriod = useCallback(
+        (selectedPeriod: Period) => dispatch(updatePreferences({ periodSelection: { gameId: game.id, period: selectedPeriod } })),
+        [dispatch, game.id]
+    );
+    const toggleQuickSaves = useCallback(
+        () => dispatch(updatePreferences({ isQuickSaveEnabled: !isQuickSaveEnabled })),
+        [dispatch, isQuickSaveEnabled]
+    );
+    const undoShot = useCallback(() => {
         const shot = dispatch(undoLastShot(game.id));
         if (shot) {
             showToast(`Removed a ${shot.outcome} from ${PERIOD_LABELS[shot.period]}`, { icon: 'undo' });
         }
-    }
+    }, [dispatch, game.id]);
 
     return {
         period,
-        selectPeriod: (selectedPeriod) =>
-            dispatch(updatePreferences({ periodSelection: { gameId: game.id, period: selectedPeriod } })),
+        selectPeriod,
         isQuickSaveEnabled,
-        toggleQuickSaves: () => dispatch(updatePreferences({ isQuickSaveEnabled: !isQuickSaveEnabled })),
+        toggleQuickSaves,
         pendingLocation,
         editedShot: sheet?.type === 'edit' ? game.shotEvents.find((shot) => shot.id === sheet.shotId) : undefined,
         editShot,

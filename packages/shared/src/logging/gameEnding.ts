@@ -1,6 +1,6 @@
+import { getPeriodShots } from './periods';
 import { getRegulationPeriods } from '../domain/games';
 import type { GameFormat, GameResult, GameWithShots, Period } from '../domain/types';
-import { getPeriodShots } from './periods';
 
 /** An overtime loss is excluded, because shootout goals are not logged. */
 export function isLossWithoutGoals(game: GameWithShots, result: GameResult | null): boolean {

@@ -1,8 +1,8 @@
+import { getPeriodShots } from './periods';
 import { OUTCOMES } from '../domain/constants';
 import type { GameWithShots, Period, ShotEvent, ShotTotals } from '../domain/types';
 import { hasLocation } from '../rink/coordinates';
 import { calculateShotTotals } from '../statistics/totals';
-import { getPeriodShots } from './periods';
 
 export interface ScoresheetRow {
     period: Period;

@@ -1,6 +1,6 @@
 import type { GameWithShots } from '@creasebook/shared';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { useDeleteGame } from '../../hooks/useDeleteGame';
 import { useAppTheme } from '../../styles';
@@ -40,6 +40,7 @@ export function GameMenu({ game }: { game: GameWithShots }): ReactElement {
     const { colors } = useAppTheme();
     const confirmAndDeleteGame = useDeleteGame();
     const [isOpen, setIsOpen] = useState(false);
+    const openMenu = useCallback(() => setIsOpen(true), []);
     const isLive = game.status === 'live';
     const title = isLive ? 'Game menu' : 'Edit game';
     const links = MENU_LINKS.filter((link) => game.status === 'final' || !link.requiresFinalGame);
@@ -58,7 +59,7 @@ export function GameMenu({ game }: { game: GameWithShots }): ReactElement {
 
     return (
         <>
-            <HeaderButton icon={isLive ? 'dots-vertical' : 'pencil-outline'} label={title} onPress={() => setIsOpen(true)} />
+            <HeaderButton icon={isLive ? 'dots-vertical' : 'pencil-outline'} label={title} onPress={openMenu} />
             {isOpen && (
                 <BottomSheet title={title} onDismiss={() => setIsOpen(false)}>
                     <RowGroup>

@@ -1,5 +1,6 @@
+import type { RinkView } from '@creasebook/shared';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import type { GameScreenProps } from './GameRoute';
 import { RinkPanel, type RinkPanelProps } from './RinkPanel';
@@ -13,6 +14,8 @@ type GameRinkProps = Pick<GameScreenProps, 'game' | 'goaltender'> &
 export function GameRink({ game, goaltender, tools = [], ...panelProps }: GameRinkProps): ReactElement {
     const dispatch = useAppDispatch();
     const { rinkView } = useAppSelector(selectPreferences);
+    const changeView = useCallback((view: RinkView) => dispatch(updatePreferences({ rinkView: view })), [dispatch]);
+    const openShotList = useCallback(() => router.navigate(`/game/${game.id}/shots`), [game.id]);
 
     return (
         <RinkPanel
@@ -21,11 +24,8 @@ export function GameRink({ game, goaltender, tools = [], ...panelProps }: GameRi
             goaltenderName={goaltender.displayName}
             shots={game.shotEvents}
             view={rinkView}
-            onChangeView={(view) => dispatch(updatePreferences({ rinkView: view }))}
-            tools={[
-                ...tools,
-                { label: 'Shots', icon: 'format-list-bulleted', onPress: () => router.navigate(`/game/${game.id}/shots`) },
-            ]}
+            onChangeView={changeView}
+            tools={[...tools, { label: 'Shots', icon: 'format-list-bulleted', onPress: openShotList }]}
         />
     );
 }

@@ -1,28 +1,34 @@
-import type { Game } from '@creasebook/shared';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
 import { AppButton } from '../common';
 
-export function RinkActions({ game, onUndo }: { game: Game; onUndo: () => void }): ReactElement {
+interface RinkActionsProps {
+    gameId: string;
+    isFinal: boolean;
+    canUndo: boolean;
+    onUndo: () => void;
+}
+
+export const RinkActions = memo(function RinkActions({ gameId, isFinal, canUndo, onUndo }: RinkActionsProps): ReactElement {
     return (
         <View style={styles.actions}>
-            {game.status === 'final' ? (
-                <AppButton variant="outlined" icon="check" label="Done" onPress={() => router.dismissTo(`/game/${game.id}`)} />
+            {isFinal ? (
+                <AppButton variant="outlined" icon="check" label="Done" onPress={() => router.dismissTo(`/game/${gameId}`)} />
             ) : (
                 <AppButton
                     variant="outlined"
                     label="End game"
-                    onPress={() => router.navigate(`/game/${game.id}/end`)}
+                    onPress={() => router.navigate(`/game/${gameId}/end`)}
                     style={styles.endButton}
                 />
             )}
-            <AppButton icon="undo" label="Undo" disabled={game.shots === 0} onPress={onUndo} style={styles.undoButton} />
+            <AppButton icon="undo" label="Undo" disabled={!canUndo} onPress={onUndo} style={styles.undoButton} />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     actions: {

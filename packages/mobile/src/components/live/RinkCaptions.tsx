@@ -1,5 +1,5 @@
 import { RINK } from '@creasebook/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -7,7 +7,7 @@ import { NET_LABEL_HEIGHT, type RinkLayout } from './calculateRinkLayout';
 import { MAX_CHROME_FONT_SCALE, spacing, useAppTheme } from '../../styles';
 import { SecondaryText } from '../common';
 
-export function NetLabel({ goaltenderName }: { goaltenderName: string }): ReactElement {
+export const NetLabel = memo(function NetLabel({ goaltenderName }: { goaltenderName: string }): ReactElement {
     const { colors } = useAppTheme();
     return (
         <View style={styles.netLabelRow}>
@@ -22,7 +22,7 @@ export function NetLabel({ goaltenderName }: { goaltenderName: string }): ReactE
             </Text>
         </View>
     );
-}
+});
 
 /** Text on the ice just inside the own blue line. Touches pass through it. */
 export function RinkHint({ text, layout }: { text: string; layout: RinkLayout }): ReactElement {

@@ -6,7 +6,7 @@ import {
     type ShotEvent,
     type Size,
 } from '@creasebook/shared';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { Animated, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { calculateRinkLayout, type RinkLayout } from './calculateRinkLayout';
@@ -66,10 +66,11 @@ function MeasuredRinkPanel({ size, ...props }: RinkPanelProps & { size: Size }):
         coveredHeight && content.highlightedLocation
             ? calculateSlideDistance(layout, content.highlightedLocation, size.height - coveredHeight)
             : 0;
+    const toggleView = useCallback(() => onChangeView(view === 'full' ? 'defendingEnd' : 'full'), [onChangeView, view]);
     const zoomTool: RinkTool =
         view === 'full'
-            ? { label: 'My end', icon: 'magnify-plus-outline', onPress: () => onChangeView('defendingEnd') }
-            : { label: 'Full rink', icon: 'magnify-minus-outline', onPress: () => onChangeView('full') };
+            ? { label: 'My end', icon: 'magnify-plus-outline', onPress: toggleView }
+            : { label: 'Full rink', icon: 'magnify-minus-outline', onPress: toggleView };
 
     useEffect(() => {
         // The rink returns with no animation, so that it is stationary for a rebound.

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -14,7 +14,13 @@ export interface RinkTool {
     isOn?: boolean;
 }
 
-function ToolButton({ label, icon, onPress, isOn, position }: RinkTool & { position: ToolbarPosition }): ReactElement {
+const ToolButton = memo(function ToolButton({
+    label,
+    icon,
+    onPress,
+    isOn,
+    position,
+}: RinkTool & { position: ToolbarPosition }): ReactElement {
     const { colors } = useAppTheme();
     const foreground = isOn ? colors.onPrimary : colors.primary;
     const isLabelInside = position === 'bottom';
@@ -44,7 +50,7 @@ function ToolButton({ label, icon, onPress, isOn, position }: RinkTool & { posit
             {!isLabelInside && labelText}
         </Pressable>
     );
-}
+});
 
 export function RinkToolbar({ tools, position }: { tools: RinkTool[]; position: ToolbarPosition }): ReactElement {
     return (

@@ -15,22 +15,30 @@ interface RinkDrawingProps {
     children?: ReactNode;
 }
 
+function BoardsClip({ children }: { children: ReactNode }): ReactElement {
+    const clipPathId = useId();
+    return (
+        <>
+            <Defs>
+                <ClipPath id={clipPathId}>
+                    <Path d={RINK_OUTLINE_PATH} />
+                </ClipPath>
+            </Defs>
+            <G clipPath={`url(#${clipPathId})`}>{children}</G>
+        </>
+    );
+}
+
 /** Fills its parent's width at the aspect ratio of `view`. The parent provides the accessibility label. */
 export function RinkDrawing({ view, underlay, children }: RinkDrawingProps): ReactElement {
     const { colors } = useAppTheme();
-    const clipPathId = useId();
     const viewBox = typeof view === 'string' ? RINK_VIEW_BOXES[view] : view;
 
     return (
         <View aria-hidden style={[styles.drawing, { aspectRatio: viewBox.width / viewBox.height }]}>
             <Svg width="100%" height="100%" viewBox={formatViewBox(viewBox)}>
-                <Defs>
-                    <ClipPath id={clipPathId}>
-                        <Path d={RINK_OUTLINE_PATH} />
-                    </ClipPath>
-                </Defs>
                 <Path d={RINK_OUTLINE_PATH} fill={colors.ice} />
-                {underlay ? <G clipPath={`url(#${clipPathId})`}>{underlay}</G> : null}
+                {underlay ? <BoardsClip>{underlay}</BoardsClip> : null}
                 <RinkMarkings />
                 {children}
             </Svg>

@@ -1,7 +1,9 @@
 import { getCurrentPeriod, isGameStale, type Period } from '@creasebook/shared';
 import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { LiveChip } from '../../components/games';
 import { ScreenHeader } from '../../components/layout';
 import {
     FollowStatus,
@@ -13,11 +15,9 @@ import {
     RecentShots,
 } from '../../components/live';
 import { formatMatchup } from '../../formatting';
-import { LiveChip } from '../../components/games';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useLiveGamePolling } from '../../hooks/useLiveGamePolling';
 import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
-import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles';
 
 function FollowGame({ game, goaltender }: GameScreenProps): ReactElement {

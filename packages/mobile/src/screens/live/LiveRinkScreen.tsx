@@ -64,7 +64,7 @@ function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
     const controls = (
         <>
             {isQuickSaveEnabled && <QuickSaveBar shots={game.shotEvents} onChange={logging.updateShot} prompt={prompt} />}
-            <RinkActions game={game} onUndo={logging.undoShot} />
+            <RinkActions gameId={game.id} isFinal={game.status === 'final'} canUndo={game.shots > 0} onUndo={logging.undoShot} />
             <DoubleTapGuard key={logging.closedSheetCount} />
         </>
     );

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+
+import { act, screen } from '@testing-library/react-native';
 
 import { buildShot, buildShots } from '../../../../../shared/src/__tests__/builders';
 import { countMarkers, getTotals, renderGameScreen } from '../../../../test/gameScreens';
