@@ -2,9 +2,9 @@ import type { Game } from '@creasebook/shared';
 
 import { showToast } from '../components/common';
 import { formatCount, formatMatchup } from '../formatting';
+import { useConfirmation } from './useConfirmation';
 import { useAppDispatch } from '../state/hooks';
 import { deleteGame } from '../state/records';
-import { useConfirmation } from './useConfirmation';
 
 /** Returns a function that asks before it deletes a game, and resolves to whether it did. */
 export function useDeleteGame(): (game: Game) => Promise<boolean> {

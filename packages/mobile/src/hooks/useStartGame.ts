@@ -2,9 +2,9 @@ import type { Game } from '@creasebook/shared';
 
 import { formatInlineStartTime } from '../components/games/gameDescriptions';
 import { formatMatchup } from '../formatting';
+import { useConfirmation } from './useConfirmation';
 import { useAppDispatch } from '../state/hooks';
 import { startGame, updateGame } from '../state/records';
-import { useConfirmation } from './useConfirmation';
 
 const EARLY_START_THRESHOLD_MS = 60 * 60 * 1000;
 

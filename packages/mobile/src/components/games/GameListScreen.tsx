@@ -6,8 +6,8 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../styles';
 import { RowGroupItem, SectionHeader } from '../common';
 import { ScreenFrame } from '../layout';
-import { type ScrollingScreenProps, useScrollProps } from '../layout/useScrollProps';
 import { groupGamesByPhase } from './gameSchedule';
+import { type ScrollingScreenProps, useScrollProps } from '../layout/useScrollProps';
 
 interface GameListScreenProps extends ScrollingScreenProps {
     /** Ordered oldest first. */

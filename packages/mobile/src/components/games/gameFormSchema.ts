@@ -1,9 +1,9 @@
 import { HOME_AWAY_VALUES, type HomeAway, type ShotEvent } from '@creasebook/shared';
 import { z } from 'zod';
 
+import { createGameFormatSchema, type GameFormatValues, toGameFormatValues } from './gameFormatSchema';
 import type { GameFields } from '../../state/records';
 import { createNameSchema, dateSchema } from '../../validation/fieldRules';
-import { createGameFormatSchema, type GameFormatValues, toGameFormatValues } from './gameFormatSchema';
 
 export interface GameFormValues extends GameFormatValues {
     opponent: string;

@@ -6,8 +6,8 @@ import OTPTextInput from 'react-native-otp-textinput';
 import { FIGURE_FONT_FAMILY, radius, spacing, useAppTheme } from '../../styles';
 
 interface CodeInputProps {
-    /** The input is uncontrolled. Change its `key` to show another value. */
-    defaultValue: string;
+    /** The library reads this only on mount. To show a value that did not come from `onChange`, change the `key` too. */
+    value: string;
     hasError: boolean;
     onChange: (text: string) => void;
     onPaste: (text: string) => void;
@@ -16,11 +16,12 @@ interface CodeInputProps {
 /** The library's default of one character a cell would truncate a paste. This fits the whole invite message. */
 const MAX_PASTE_LENGTH = 1_000;
 
-export function CodeInput({ defaultValue, hasError, onChange, onPaste }: CodeInputProps): ReactElement {
+export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps): ReactElement {
     const { colors } = useAppTheme();
     const otpInput = useRef<OTPTextInput>(null);
-    const joinedText = useRef(defaultValue);
+    const joinedText = useRef(value);
     const [isFocused, setIsFocused] = useState(false);
+    const isComplete = value.length === LIMITS.inviteCodeLength;
     const idleColor = hasError ? colors.error : colors.outline;
 
     function detectPaste(cellText: string): void {
@@ -29,11 +30,15 @@ export function CodeInput({ defaultValue, hasError, onChange, onPaste }: CodeInp
         }
     }
 
-    function handleCellChange(cellText: string): void {
+    /** Extra characters in a cell move to the following cells. In a complete code, one extra character replaces the old one. */
+    function handleCellChange(cellText: string, index: number): void {
         if (cellText.length >= LIMITS.inviteCodeLength) {
             return;
         }
-        const text = joinedText.current.slice(0, LIMITS.inviteCodeLength);
+        const isCorrection = isComplete && cellText.length === 2;
+        const text = isCorrection
+            ? value.slice(0, index) + cellText.replace(value.charAt(index), '') + value.slice(index + 1)
+            : joinedText.current.slice(0, LIMITS.inviteCodeLength);
         if (cellText.length > 1) {
             otpInput.current?.setValue(text);
         }
@@ -41,11 +46,12 @@ export function CodeInput({ defaultValue, hasError, onChange, onPaste }: CodeInp
     }
 
     /** Replaces the library's handler, which throws on Backspace in a cell whose predecessor was never filled. */
-    function handleKeyPress({ nativeEvent }: TextInputKeyPressEvent): void {
+    function handleKeyPress(event: TextInputKeyPressEvent): void {
         const focusedIndex = otpInput.current?.inputs.findIndex((input) => input.isFocused()) ?? -1;
-        if (nativeEvent.key !== 'Backspace' || focusedIndex < joinedText.current.length) {
+        if (event.nativeEvent.key !== 'Backspace' || focusedIndex < joinedText.current.length) {
             return;
         }
+        event.preventDefault();
         const text = joinedText.current.slice(0, -1);
         if (text === '') {
             otpInput.current?.clear();
@@ -60,7 +66,8 @@ export function CodeInput({ defaultValue, hasError, onChange, onPaste }: CodeInp
             ref={otpInput}
             aria-label="Invite code character"
             inputCount={LIMITS.inviteCodeLength}
-            defaultValue={defaultValue}
+            defaultValue={value}
+            selectTextOnFocus={isComplete}
             maxLength={MAX_PASTE_LENGTH}
             keyboardType="default"
             autoCapitalize="characters"

@@ -68,7 +68,7 @@ export function EnterCodeCard({ onRedeemed }: { onRedeemed: (link: ShareLink) =>
             </View>
             <CodeInput
                 key={inputKey}
-                defaultValue={code}
+                value={code}
                 hasError={errorMessage !== null}
                 onChange={handleTypedText}
                 onPaste={handlePastedText}

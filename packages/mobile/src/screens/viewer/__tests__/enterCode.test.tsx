@@ -76,6 +76,16 @@ describe('entering a code', () => {
         expect(screen.getByText('You’re following Demo Goalie')).toBeOnTheScreen();
     });
 
+    it('replaces a mistyped character that is typed over', async () => {
+        const { code } = await renderInvitedViewer();
+        await typeCode(`${code.slice(0, 2)}0${code.slice(3)}`);
+        await advanceTime(1_000);
+
+        await editCell(2, `0${code[2]}`);
+
+        expect(screen.getByText('You’re following Demo Goalie')).toBeOnTheScreen();
+    });
+
     it('accepts a code from the clipboard', async () => {
         const { code } = await renderInvitedViewer();
         Clipboard.getStringAsync.mockResolvedValue(`3. Enter this code: ${code}\n`);

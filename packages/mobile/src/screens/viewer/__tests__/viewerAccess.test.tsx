@@ -4,8 +4,8 @@ import path from 'node:path';
 import { buildShots } from '@creasebook/shared/src/__tests__/builders';
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, pressButton, pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { layOutRinks, logShot } from '../../../../test/gameScreens';
+import { advanceTime, enterText, pressButton, pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { buildLiveGame, GAME_DAY_NOON } from '../../../../test/scheduleFixtures';
 import { seedSharedGoaltender } from '../../../../test/sharingFixtures';
 import { TestPhone } from '../../../../test/TestPhone';
