@@ -1,0 +1,79 @@
+import { buildShots } from '@creasebook/shared/src/__tests__/builders';
+
+import { linkViewer } from '../../packages/mobile/dev/demo/seedClient';
+import {
+    API_URL,
+    captureScreen,
+    createAccount,
+    createAccountWithCareer,
+    goOffline,
+    LONG_NAME,
+    pressButton,
+    signIn,
+    test,
+} from '../support';
+import { LIVE_GAME, uploadGame } from '../support/games';
+
+const createViewer = (displayName = 'Demo Parent') => createAccount({ displayName, role: 'viewer' });
+
+test('Sharing', async ({ page }) => {
+    const owner = await createAccount();
+    await page.route(`${API_URL}/shares`, (route) => route.abort());
+    await signIn(page, owner);
+    await page.getByRole('tab', { name: 'Sharing' }).click();
+    await captureScreen(page, 'sharing-load-failed');
+    await page.unroute(`${API_URL}/shares`);
+    await pressButton(page, 'Try again');
+    await page.getByText('No viewers yet').waitFor();
+    await captureScreen(page, 'sharing-empty');
+    await linkViewer(owner, await createViewer(LONG_NAME), 'coach');
+    await linkViewer(owner, await createViewer(), 'parent');
+    await pressButton(page, 'Invite');
+    await page.getByRole('radio', { name: 'Trainer' }).click();
+    await captureScreen(page, 'sharing-invite');
+    await pressButton(page, 'Create and send code');
+    await page.getByText('Trainer · Pending').waitFor();
+    await captureScreen(page, 'sharing');
+    await goOffline(page);
+    await pressButton(page, 'Revoke Demo Parent');
+    await pressButton(page, 'Revoke access');
+    await captureScreen(page, 'sharing-offline');
+});
+
+test('a new viewer', async ({ page }) => {
+    const owner = await createAccount({ displayName: LONG_NAME });
+    const { data: link } = await owner.client.post('/shares', { relation: 'parent' });
+    const firstCell = page.getByRole('textbox', { name: 'Invite code character' }).first();
+    await signIn(page, await createViewer());
+    await captureScreen(page, 'viewer-empty');
+    await firstCell.fill('R9TW2M');
+    await page.getByRole('alert').waitFor();
+    await captureScreen(page, 'viewer-code-refused');
+    await firstCell.fill(link.code);
+    await page.getByRole('dialog').waitFor();
+    await captureScreen(page, 'viewer-notification-offer');
+    await pressButton(page, 'Not now');
+    await pressButton(page, new RegExp(`^${LONG_NAME}`));
+    await captureScreen(page, 'viewer-games-empty');
+    await owner.client.delete(`/shares/${link.id}`);
+    await page.getByRole('heading', { name: 'No access' }).waitFor();
+    await captureScreen(page, 'viewer-no-access');
+    await pressButton(page, 'Back to your goaltenders');
+    await captureScreen(page, 'viewer-access-lost');
+});
+
+test('a viewer of three goaltenders', async ({ page }) => {
+    const viewer = await createViewer('Demo Coach');
+    const owners = await Promise.all(
+        ['Demo Goalie', 'Demo Backup', LONG_NAME].map((displayName, index) =>
+            createAccountWithCareer({ displayName, gameCount: 20 + index, seasonCount: 2 })
+        )
+    );
+    await Promise.all(owners.map((owner) => linkViewer(owner, viewer, 'coach')));
+    await uploadGame(owners[0], { ...LIVE_GAME, seasonId: owners[0].career.seasons.at(-1).id }, buildShots(22, 2, { period: '3' }));
+    await signIn(page, viewer);
+    await page.getByRole('button', { name: 'Follow live' }).waitFor();
+    await captureScreen(page, 'viewer-home');
+    await pressButton(page, /^Demo Goalie/);
+    await captureScreen(page, 'viewer-games');
+});

@@ -1,0 +1,18 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { API_PORT, REPOSITORY_DIRECTORY } from './environment';
+
+/** Makes a link `dayCount` days older in the test server's database. The API has no route that changes an expiry. */
+export async function backdateShareLink(linkId: string, dayCount: number) {
+    const script = [
+        'from datetime import timedelta',
+        'from django.db import connection, models',
+        'from creasebook.sharing.models import ShareLink',
+        `connection.settings_dict["NAME"] += "_test_${API_PORT}"`,
+        `ShareLink.objects.filter(id="${linkId}").update(expires_at=models.F("expires_at") - timedelta(days=${dayCount}))`,
+    ].join('\n');
+    await promisify(execFile)('poetry', ['-C', 'server', 'run', 'python', 'manage.py', 'shell', '--command', script], {
+        cwd: REPOSITORY_DIRECTORY,
+    });
+}
