@@ -1,6 +1,6 @@
 import { formatSavePercentage, type GameResult, type GameWithShots, isGameStale } from '@creasebook/shared';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { formatMatchup, formatRelativeDateTime, RESULT_LABELS } from '../../formatting';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -15,13 +15,16 @@ interface GameRowProps {
     onPress?: () => void;
 }
 
-export function GameRow({ game, onPress = () => router.navigate(`/game/${game.id}`) }: GameRowProps): ReactElement {
+export const GameRow = memo(function GameRow({
+    game,
+    onPress = () => router.navigate(`/game/${game.id}`),
+}: GameRowProps): ReactElement {
     return game.status === 'final' && game.result !== null ? (
         <FinalGameRow game={game} result={game.result} onPress={onPress} />
     ) : (
         <UnfinishedGameRow game={game} onPress={onPress} />
     );
-}
+});
 
 function FinalGameRow({ game, result, onPress }: GameRowProps & { result: GameResult }): ReactElement {
     const title = formatMatchup(game);

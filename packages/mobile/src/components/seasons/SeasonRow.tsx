@@ -1,27 +1,26 @@
-import { formatGoalsAgainstAverage, formatSavePercentage, type Season } from '@creasebook/shared';
+import { formatGoalsAgainstAverage, formatSavePercentage, type Game, type Season, summarizeGames } from '@creasebook/shared';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
 import { formatNumber } from '../../formatting';
-import { useSeasonSummary } from '../../hooks/useSeasonSummary';
 import { radius, spacing, useAppTheme } from '../../styles';
 import { Figure, Icon, Overline, SecondaryText } from '../common';
 import { formatSeasonDates } from './seasonDescriptions';
 
 interface SeasonRowProps {
     season: Season;
-    /** Includes the games that are not final. */
-    gameCount: number;
+    /** The season's games of every status. */
+    games?: readonly Game[];
     isCurrent: boolean;
 }
 
-export function SeasonRow({ season, gameCount, isCurrent }: SeasonRowProps): ReactElement {
+export const SeasonRow = memo(function SeasonRow({ season, games = [], isCurrent }: SeasonRowProps): ReactElement {
     const { colors } = useAppTheme();
-    const summary = useSeasonSummary(season);
+    const summary = summarizeGames(games);
     const figures = [
-        { label: gameCount === 1 ? 'game' : 'games', value: formatNumber(gameCount) },
+        { label: games.length === 1 ? 'game' : 'games', value: formatNumber(games.length) },
         { label: summary.shots === 1 ? 'shot' : 'shots', value: formatNumber(summary.shots) },
         { label: 'GAA', value: formatGoalsAgainstAverage(summary.goalsAgainstAverage) },
         { label: 'save %', value: formatSavePercentage(summary.saves, summary.shots) },
@@ -56,7 +55,7 @@ export function SeasonRow({ season, gameCount, isCurrent }: SeasonRowProps): Rea
             </View>
         </TouchableRipple>
     );
-}
+});
 
 const styles = StyleSheet.create({
     content: { gap: spacing.md, padding: spacing.lg },

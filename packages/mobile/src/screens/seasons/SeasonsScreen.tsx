@@ -1,7 +1,7 @@
 import { findCurrentSeason, sortSeasons } from '@creasebook/shared';
-import { countBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { AppButton, EmptyState } from '../../components/common';
 import { ListScreen } from '../../components/layout';
@@ -21,7 +21,7 @@ export function SeasonsScreen(): ReactElement {
     const games = useFocusedSelector((state) => selectGames(state, ownerId));
     const isDownloaded = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'complete');
     const currentSeason = findCurrentSeason(seasons, useCurrentTime());
-    const gameCounts = countBy(games, (game) => game.seasonId);
+    const gamesBySeasonId = useMemo(() => groupBy(games, (game) => game.seasonId), [games]);
 
     const newSeasonButton = (
         <AppButton variant="accent" icon="plus" label="New season" onPress={() => router.navigate('/season/new')} />
@@ -42,7 +42,7 @@ export function SeasonsScreen(): ReactElement {
             leading="none"
             items={sortSeasons(seasons)}
             renderRow={(season) => (
-                <SeasonRow season={season} gameCount={gameCounts[season.id] ?? 0} isCurrent={season === currentSeason} />
+                <SeasonRow season={season} games={gamesBySeasonId[season.id]} isCurrent={season === currentSeason} />
             )}
             emptyState={isDownloaded ? emptyState : <FirstDownloadProgress ownerId={ownerId} />}
             floatingAction={(seasons.length > 0 || !isDownloaded) && newSeasonButton}
