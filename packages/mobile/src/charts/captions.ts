@@ -13,9 +13,9 @@ import { formatCount, formatNumber } from '../formatting';
 
 const METRIC_NOUNS: Record<HeatMapMetric, string> = { shots: 'shot', goalsAgainst: 'goal' };
 
-/** "343 of 380" */
+/** "343 of 380" or "No shots" */
 export function formatSaveCount(totals: ShotTotals): string {
-    return `${formatNumber(totals.saves)} of ${formatNumber(totals.shots)}`;
+    return totals.shots === 0 ? 'No shots' : `${formatNumber(totals.saves)} of ${formatNumber(totals.shots)}`;
 }
 
 /** "12 shots, 11 saves, 1 goal, save percentage .917" */

@@ -12,8 +12,8 @@ import { uniqBy } from 'es-toolkit';
 import moment from 'moment';
 
 const MARGIN = { top: 12, right: 4, bottom: 26, left: 38 };
-const PLOT_PADDING = 14;
-const MIN_DATE_LABEL_SPACING = 64;
+const PLOT_PADDING = 18;
+const MIN_DATE_LABEL_SPACING = 60;
 const VALUE_TICK_COUNT = 4;
 /** The axis starts at .800 or lower, so that one goal does not look like a large swing. */
 const MAX_AXIS_START_THOUSANDTHS = 800;

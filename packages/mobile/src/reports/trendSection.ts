@@ -10,7 +10,7 @@ export interface TrendSectionContent {
     highlightedGameId?: string;
 }
 
-const CHART_SIZE = { width: 680, height: 220 };
+const CHART_SIZE = { width: 680, height: 190 };
 
 function renderAxes({ plot, valueTicks, dateTicks }: TrendLayout): Markup {
     const valueAxis = valueTicks.map(
@@ -28,8 +28,8 @@ function renderAxes({ plot, valueTicks, dateTicks }: TrendLayout): Markup {
 function renderSeries({ gameLinePath, averagePath, markersPath, style }: TrendLayout): Markup {
     return html`<g fill="none" stroke="${colors.save}" stroke-linecap="round" stroke-linejoin="round">
         <path d="${gameLinePath}" stroke-opacity="0.5" stroke-width="1.25" />
-        <path d="${averagePath}" stroke="${colors.trendAverage}" stroke-width="${style.averageWidth}" />
         <path d="${markersPath}" stroke-opacity="${style.markerOpacity}" stroke-width="${style.markerDiameter}" />
+        <path d="${averagePath}" stroke="${colors.trendAverage}" stroke-width="${style.averageWidth}" />
     </g>`;
 }
 

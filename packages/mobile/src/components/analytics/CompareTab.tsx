@@ -62,6 +62,7 @@ function SeasonComparison({ left, right, games, header, footer }: SeasonComparis
 
     return (
         <ResponsiveColumns
+            deferSecondary
             primary={
                 <>
                     {header}

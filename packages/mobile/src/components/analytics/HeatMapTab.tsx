@@ -20,6 +20,7 @@ export function HeatMapTab({ games, catchingHand, footer }: HeatMapTabProps): Re
 
     return (
         <ResponsiveColumns
+            deferSecondary
             primary={<HeatMap games={games} />}
             secondary={
                 <>

@@ -64,7 +64,7 @@ export function TrendCard({ points, totals, selectedIndex, onSelectIndex }: Tren
     );
 
     return (
-        <Card style={styles.card}>
+        <Card style={[styles.card, points.length > 1 && styles.cardWithFooter]}>
             <TrendHeadline
                 totals={totals}
                 recentTotals={points.length > ROLLING_GAME_COUNT ? points.at(-1)?.rollingTotals : undefined}
@@ -110,7 +110,8 @@ export function TrendCard({ points, totals, selectedIndex, onSelectIndex }: Tren
 }
 
 const styles = StyleSheet.create({
-    card: { gap: 0, paddingBottom: spacing.xs },
+    card: { gap: 0 },
+    cardWithFooter: { paddingBottom: spacing.xs },
     footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginHorizontal: -spacing.md },
     stepButton: {
         width: MIN_TOUCH_TARGET,

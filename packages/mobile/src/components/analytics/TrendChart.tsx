@@ -1,13 +1,13 @@
 import { formatSavePercentage, type TrendPoint } from '@creasebook/shared';
 import { minBy } from 'es-toolkit';
 import { memo, type ReactElement, useMemo, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 
 import { calculateTrendLayout, type TrendLayout } from '../../charts';
 import { formatCount } from '../../formatting';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { useAppTheme } from '../../styles';
+import { spacing, useAppTheme } from '../../styles';
 
 interface TrendChartProps {
     points: readonly TrendPoint[];
@@ -17,6 +17,8 @@ interface TrendChartProps {
 
 const PHONE_HEIGHT = 208;
 const TABLET_HEIGHT = 340;
+/** The screen padding, card padding and card border on both sides. */
+const PHONE_HORIZONTAL_INSET = 4 * spacing.lg + 2;
 
 function describeTrend(points: readonly TrendPoint[]): string {
     const [firstAverage, lastAverage] = [points[0], points.at(-1)].map(
@@ -46,13 +48,13 @@ const TrendSeries = memo(function TrendSeries({ layout }: { layout: TrendLayout 
             ))}
             <G fill="none" strokeLinecap="round" strokeLinejoin="round">
                 <Path d={layout.gameLinePath} stroke={colors.save} strokeOpacity={0.5} strokeWidth={1.25} />
-                <Path d={layout.averagePath} stroke={colors.trendAverage} strokeWidth={style.averageWidth} />
                 <Path
                     d={layout.markersPath}
                     stroke={colors.save}
                     strokeOpacity={style.markerOpacity}
                     strokeWidth={style.markerDiameter}
                 />
+                <Path d={layout.averagePath} stroke={colors.trendAverage} strokeWidth={style.averageWidth} />
             </G>
         </>
     );
@@ -61,8 +63,11 @@ const TrendSeries = memo(function TrendSeries({ layout }: { layout: TrendLayout 
 /** Save percentage per game, with the rolling average. A tap selects the game that is horizontally nearest. */
 export function TrendChart({ points, selectedIndex, onSelectIndex }: TrendChartProps): ReactElement {
     const { colors } = useAppTheme();
-    const height = useIsTablet() ? TABLET_HEIGHT : PHONE_HEIGHT;
-    const [width, setWidth] = useState(0);
+    const isTablet = useIsTablet();
+    const windowWidth = useWindowDimensions().width;
+    const height = isTablet ? TABLET_HEIGHT : PHONE_HEIGHT;
+    // onLayout reports a frame late. Starting from the expected width puts the chart in a phone's first frame.
+    const [width, setWidth] = useState(isTablet ? 0 : windowWidth - PHONE_HORIZONTAL_INSET);
     const touchX = useRef(0);
     const layout = useMemo(() => (width > 0 ? calculateTrendLayout(points, { width, height }) : null), [points, width, height]);
     const markers = layout?.markers ?? [];
