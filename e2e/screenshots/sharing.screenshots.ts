@@ -13,6 +13,7 @@ import {
     test,
 } from '../support';
 import { LIVE_GAME, uploadGame } from '../support/games';
+import { backdateShareLink } from '../support/shareLinks';
 
 const createViewer = (displayName = 'Demo Parent') => createAccount({ displayName, role: 'viewer' });
 
@@ -38,6 +39,19 @@ test('Sharing', async ({ page }) => {
     await pressButton(page, 'Revoke Demo Parent');
     await pressButton(page, 'Revoke access');
     await captureScreen(page, 'sharing-offline');
+});
+
+test('ended links', async ({ page }) => {
+    const owner = await createAccount();
+    const { data: link } = await owner.client.post('/shares', { relation: 'coach' });
+    await backdateShareLink(link.id, 8);
+    await linkViewer(owner, await createViewer(LONG_NAME), 'parent');
+    await signIn(page, owner);
+    await page.getByRole('tab', { name: 'Sharing' }).click();
+    await pressButton(page, `Revoke ${LONG_NAME}`);
+    await pressButton(page, 'Revoke access');
+    await page.getByText('Parent · Revoked').waitFor();
+    await captureScreen(page, 'sharing-ended-links');
 });
 
 test('a new viewer', async ({ page }) => {
@@ -71,9 +85,19 @@ test('a viewer of three goaltenders', async ({ page }) => {
     );
     await Promise.all(owners.map((owner) => linkViewer(owner, viewer, 'coach')));
     await uploadGame(owners[0], { ...LIVE_GAME, seasonId: owners[0].career.seasons.at(-1).id }, buildShots(22, 2, { period: '3' }));
+    const threeHoursAgo = new Date(Date.now() - 3 * 3_600_000).toISOString();
+    await uploadGame(owners[1], {
+        ...LIVE_GAME,
+        seasonId: owners[1].career.seasons.at(-1).id,
+        startAt: threeHoursAgo,
+        updatedAt: threeHoursAgo,
+    });
     await signIn(page, viewer);
     await page.getByRole('button', { name: 'Follow live' }).waitFor();
     await captureScreen(page, 'viewer-home');
     await pressButton(page, /^Demo Goalie/);
     await captureScreen(page, 'viewer-games');
+    await goOffline(page);
+    await pressButton(page, 'Back');
+    await captureScreen(page, 'viewer-home-offline');
 });

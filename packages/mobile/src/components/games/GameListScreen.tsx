@@ -17,6 +17,8 @@ interface GameListScreenProps extends ScrollingScreenProps {
 }
 
 const COLLAPSED_UPCOMING_COUNT = 3;
+/** In screen heights. The default of 21 renders a whole season while the screen is still opening. */
+const RENDER_WINDOW_SIZE = 5;
 
 /** A virtualized list of games, in sections by phase. A long schedule starts collapsed, so that results stay in view. */
 export function GameListScreen({ games, Row, emptyState, ...screenProps }: GameListScreenProps): ReactElement {
@@ -45,6 +47,7 @@ export function GameListScreen({ games, Row, emptyState, ...screenProps }: GameL
             <SectionList
                 {...scrollProps}
                 sections={sections.filter((section) => section.data.length > 0)}
+                windowSize={RENDER_WINDOW_SIZE}
                 stickySectionHeadersEnabled={false}
                 renderSectionHeader={({ section }) => (
                     <View style={styles.sectionHeader}>
