@@ -42,8 +42,15 @@ test('Live Rink', async ({ page }) => {
     await captureScreen(page, 'live-sheet-offline');
 });
 
+test('Live Rink for a final game', async ({ page }) => {
+    await openGame(page, '/live');
+    await logShot(page, 'Goal');
+    await captureScreen(page, 'live-final-game');
+});
+
 test('Quick saves', async ({ page }) => {
     await openGame(page, '/live', { ...LIVE_GAME, shotEvents: [] });
+    await captureScreen(page, 'live-empty');
     await page.getByRole('switch', { name: 'Quick saves' }).click();
     await captureScreen(page, 'live-quick-empty');
     await pressButton(page, 'My end');
@@ -104,6 +111,7 @@ test('Game Summary', async ({ page }) => {
 
 const SUMMARY_STATES: Record<string, GameOptions> = {
     'no-shots': { shotEvents: [] },
+    shutout: { shotEvents: SHOTS.filter((shot) => shot.outcome === 'save') },
     scoresheet: { shotEvents: SHOTS.map((shot) => ({ ...shot, x: null, y: null, netZone: null })) },
     'two-phones': { shotEvents: [randomUUID(), randomUUID()].flatMap((deviceId) => SHOTS.map((shot) => ({ ...shot, deviceId }))) },
     live: LIVE_GAME,

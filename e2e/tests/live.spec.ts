@@ -116,6 +116,19 @@ test('the net prompt does not cover the zoomed rink on a small phone', async ({ 
     }).toPass();
 });
 
+test('a tablet shows the shot list and the sheet beside the rink', async ({ page }) => {
+    await page.setViewportSize({ width: 1112, height: 834 });
+    await openLiveGame(page);
+    await logShot(page, 'Save');
+
+    await tapRink(page);
+
+    const rink = (await getRink(page).boundingBox())!;
+    for (const element of [page.getByRole('dialog'), page.getByRole('button', { name: /^Shot 1,/ })]) {
+        expect((await element.boundingBox())!.x).toBeGreaterThan(rink.x + rink.width);
+    }
+});
+
 test('the Quick saves bar neither moves nor covers the rink', async ({ page }) => {
     await openLiveGame(page);
     const defaultBounds = await getRink(page).boundingBox();

@@ -53,7 +53,6 @@ export function useShotLogging(game: GameWithShots): ShotLogging {
     const [promptedShotId, setPromptedShotId] = useState<string | null>(null);
     const period = useAppSelector((state) => selectCurrentPeriod(state, game));
     const pendingLocation = sheet?.type === 'new' ? sheet.location : null;
-    const editShot = useCallback((shotId: string) => setSheet({ type: 'edit', shotId }), []);
 
     function closeSheet(): void {
         setSheet(null);
@@ -95,11 +94,12 @@ export function useShotLogging(game: GameWithShots): ShotLogging {
         }
     }
 
+    function selectPeriod(selectedPeriod: Period): void {
+        dispatch(updatePreferences({ periodSelection: { gameId: game.id, period: selectedPeriod } }));
+    }
+
     // These three are stable, so that the memoized controls that receive them do not render again for each shot.
-    const selectPeriod = useCallback(
-        (selectedPeriod: Period) => dispatch(updatePreferences({ periodSelection: { gameId: game.id, period: selectedPeriod } })),
-        [dispatch, game.id]
-    );
+    const editShot = useCallback((shotId: string) => setSheet({ type: 'edit', shotId }), []);
     const toggleQuickSaves = useCallback(
         () => dispatch(updatePreferences({ isQuickSaveEnabled: !isQuickSaveEnabled })),
         [dispatch, isQuickSaveEnabled]

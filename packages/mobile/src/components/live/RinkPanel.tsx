@@ -1,20 +1,13 @@
-import {
-    convertLocationToFeet,
-    findNearestShot,
-    type RinkLocation,
-    type RinkView,
-    type ShotEvent,
-    type Size,
-} from '@creasebook/shared';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
-import { Animated, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { findNearestShot, type RinkLocation, type RinkView, type ShotEvent, type Size } from '@creasebook/shared';
+import { type ReactElement, useCallback, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { calculateRinkLayout, type RinkLayout } from './calculateRinkLayout';
+import { calculateRinkLayout } from './calculateRinkLayout';
 import { type GameRinkContent, GameRinkDrawing } from './GameRinkDrawing';
 import { NetLabel, RinkHint } from './RinkCaptions';
 import { type RinkTool, RinkToolbar } from './RinkToolbar';
 import { RinkTouchLayer } from './RinkTouchLayer';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { SlidingRinkFrame } from './SlidingRinkFrame';
 import { MIN_TOUCH_TARGET } from '../../styles';
 
 export interface RinkPanelProps extends GameRinkContent {
@@ -33,18 +26,6 @@ export interface RinkPanelProps extends GameRinkContent {
     onLongPressShot?: (shot: ShotEvent) => void;
 }
 
-const HIGHLIGHT_CLEARANCE = 56;
-const SLIDE_DURATION_MS = 120;
-
-function calculateSlideDistance(
-    { frame, viewBox, pointsPerFoot }: RinkLayout,
-    location: RinkLocation,
-    visibleHeight: number
-): number {
-    const locationY = frame.y + (convertLocationToFeet(location).y - viewBox.y) * pointsPerFoot;
-    return Math.max(0, locationY + HIGHLIGHT_CLEARANCE - visibleHeight);
-}
-
 function MeasuredRinkPanel({ size, ...props }: RinkPanelProps & { size: Size }): ReactElement {
     const {
         label,
@@ -53,30 +34,17 @@ function MeasuredRinkPanel({ size, ...props }: RinkPanelProps & { size: Size }):
         view,
         onChangeView,
         tools = [],
-        coveredHeight,
+        coveredHeight = 0,
         onPressLocation,
         onLongPressShot,
         ...content
     } = props;
-    const isReducedMotion = useReducedMotion();
-    const [translateY] = useState(() => new Animated.Value(0));
     const layout = calculateRinkLayout(size, view);
-    const { x: left, y: top, width } = layout.frame;
-    const slideDistance =
-        coveredHeight && content.highlightedLocation
-            ? calculateSlideDistance(layout, content.highlightedLocation, size.height - coveredHeight)
-            : 0;
     const toggleView = useCallback(() => onChangeView(view === 'full' ? 'defendingEnd' : 'full'), [onChangeView, view]);
     const zoomTool: RinkTool =
         view === 'full'
             ? { label: 'My end', icon: 'magnify-plus-outline', onPress: toggleView }
             : { label: 'Full rink', icon: 'magnify-minus-outline', onPress: toggleView };
-
-    useEffect(() => {
-        // The rink returns with no animation, so that it is stationary for a rebound.
-        const duration = isReducedMotion || slideDistance === 0 ? 0 : SLIDE_DURATION_MS;
-        Animated.timing(translateY, { toValue: -slideDistance, duration, useNativeDriver: true }).start();
-    }, [isReducedMotion, slideDistance, translateY]);
 
     /** A long press away from every marker is a slow tap. */
     function handleLongPress(location: RinkLocation): void {
@@ -90,7 +58,11 @@ function MeasuredRinkPanel({ size, ...props }: RinkPanelProps & { size: Size }):
 
     return (
         <>
-            <Animated.View style={[styles.rink, { left, top, width, transform: [{ translateY }] }]}>
+            <SlidingRinkFrame
+                layout={layout}
+                visibleLocation={coveredHeight > 0 ? content.highlightedLocation : null}
+                visibleHeight={size.height - coveredHeight}
+            >
                 <View>
                     <GameRinkDrawing layout={layout} {...content} />
                     {onPressLocation ? (
@@ -101,7 +73,7 @@ function MeasuredRinkPanel({ size, ...props }: RinkPanelProps & { size: Size }):
                 </View>
                 {hint !== undefined && <RinkHint text={hint} layout={layout} />}
                 <NetLabel goaltenderName={goaltenderName} />
-            </Animated.View>
+            </SlidingRinkFrame>
             <RinkToolbar tools={[...tools, zoomTool]} position={layout.toolbarPosition} />
         </>
     );
@@ -127,5 +99,4 @@ export function RinkPanel(props: RinkPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
     panel: { flex: 1, overflow: 'hidden' },
-    rink: { position: 'absolute' },
 });

@@ -54,7 +54,7 @@ const ToolButton = memo(function ToolButton({
 
 export function RinkToolbar({ tools, position }: { tools: RinkTool[]; position: ToolbarPosition }): ReactElement {
     return (
-        <View style={[styles.toolbar, styles[position]]}>
+        <View style={styles[position]}>
             {tools.map((tool, index) => (
                 <ToolButton key={index} {...tool} position={position} />
             ))}
@@ -63,10 +63,17 @@ export function RinkToolbar({ tools, position }: { tools: RinkTool[]; position: 
 }
 
 const styles = StyleSheet.create({
-    toolbar: { position: 'absolute', bottom: spacing.sm, gap: spacing.sm },
-    right: { right: 0, width: TOOLBAR_WIDTH },
-    bottom: { left: spacing.lg, right: spacing.lg, flexDirection: 'row', justifyContent: 'flex-end' },
-    columnButton: { alignItems: 'center', gap: 2 },
+    right: { position: 'absolute', top: 0, right: 0, bottom: 0, width: TOOLBAR_WIDTH, justifyContent: 'flex-end' },
+    bottom: {
+        position: 'absolute',
+        bottom: spacing.sm,
+        gap: spacing.sm,
+        left: spacing.lg,
+        right: spacing.lg,
+        flexDirection: 'row',
+        justifyContent: 'flex-end',
+    },
+    columnButton: { height: 68, flexShrink: 1, alignItems: 'center', gap: 2 },
     rowButton: { flexGrow: 1, maxWidth: 160 },
     pressed: { opacity: 0.6 },
     pill: {

@@ -47,7 +47,7 @@ export function NetDrawing({ catchingHand, ...content }: NetDrawingProps): React
                 <Path d={NET_FRAME_PATH} fill="none" stroke={colors.rinkRedLine} strokeWidth={2} />
             </Svg>
             {NET_ZONES.map((zone) => (
-                <View key={zone} style={[styles.zone, convertBoundsToPercentages(zoneBounds[zone], NET_VIEW_BOX)]}>
+                <View key={zone} testID={zone} style={[styles.zone, convertBoundsToPercentages(zoneBounds[zone], NET_VIEW_BOX)]}>
                     {renderZone(zone)}
                 </View>
             ))}

@@ -39,7 +39,7 @@ export function RinkDrawing({ view, underlay, children }: RinkDrawingProps): Rea
             <Svg width="100%" height="100%" viewBox={formatViewBox(viewBox)}>
                 <Path d={RINK_OUTLINE_PATH} fill={colors.ice} />
                 {underlay ? <BoardsClip>{underlay}</BoardsClip> : null}
-                <RinkMarkings />
+                <RinkMarkings isOwnEndOnly={viewBox.y >= RINK_VIEW_BOXES.defendingEnd.y} />
                 {children}
             </Svg>
         </View>

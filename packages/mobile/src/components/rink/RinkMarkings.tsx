@@ -8,7 +8,7 @@ import { useAppTheme } from '../../styles';
 const BOARDS_WIDTH_FEET = 1;
 
 /** The lines, circles, nets and boards, in feet. */
-export const RinkMarkings = memo(function RinkMarkings(): ReactElement {
+export const RinkMarkings = memo(function RinkMarkings({ isOwnEndOnly }: { isOwnEndOnly: boolean }): ReactElement {
     const { colors } = useAppTheme();
     const palette = getRinkPalette(colors);
 
@@ -26,9 +26,9 @@ export const RinkMarkings = memo(function RinkMarkings(): ReactElement {
 
     return (
         <>
-            {CENTER_MARKINGS.map(renderMarking)}
+            {!isOwnEndOnly && CENTER_MARKINGS.map(renderMarking)}
             {END_MARKINGS.map(renderMarking)}
-            <G transform={FAR_END_TRANSFORM}>{END_MARKINGS.map(renderMarking)}</G>
+            {!isOwnEndOnly && <G transform={FAR_END_TRANSFORM}>{END_MARKINGS.map(renderMarking)}</G>}
             <Path d={RINK_OUTLINE_PATH} fill="none" stroke={colors.boards} strokeWidth={BOARDS_WIDTH_FEET} />
         </>
     );

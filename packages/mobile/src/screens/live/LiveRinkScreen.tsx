@@ -26,6 +26,7 @@ import { useShotLogging } from '../../hooks/useShotLogging';
 function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
     const logging = useShotLogging(game);
     const { period, pendingLocation, promptedGoal, editedShot, isQuickSaveEnabled } = logging;
+    const isHintVisible = game.shots === 0 && !pendingLocation && !isQuickSaveEnabled;
     useScreenWakeLock();
 
     if (game.status === 'scheduled') {
@@ -75,7 +76,7 @@ function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
                 game={game}
                 goaltender={goaltender}
                 period={period}
-                hint={game.shots === 0 && !pendingLocation ? 'Tap where the\nshot came from' : undefined}
+                hint={isHintVisible ? 'Tap where the\nshot came from' : undefined}
                 highlightedLocation={pendingLocation}
                 coveredHeight={coveredHeight}
                 tools={[

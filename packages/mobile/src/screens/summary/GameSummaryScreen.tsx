@@ -14,6 +14,8 @@ import { useShareReport } from '../../hooks/useShareReport';
 import { useAppDispatch } from '../../state/hooks';
 import { syncNow } from '../../state/sync';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** "Win · Sat, Jan 9 · 45 of 45 min", or the status and date of a game that is not final. */
 function describeGame(game: GameWithShots, isStale: boolean): string {
     const date = `${moment(game.startAt).format('ddd')}, ${formatGameDate(game.startAt)}`;
@@ -25,7 +27,8 @@ function describeGame(game: GameWithShots, isStale: boolean): string {
     }
     const regulationMinutes = getRegulationMinutes(game);
     const regulationClause = game.minutesPlayed > regulationMinutes ? '' : ` of ${regulationMinutes}`;
-    return `${RESULT_LABELS[game.result]} · ${date} · ${formatMinutes(game.minutesPlayed)}${regulationClause} min`;
+    const minutes = `${formatMinutes(game.minutesPlayed)}${regulationClause} min`.replaceAll(' ', NO_BREAK_SPACE);
+    return `${RESULT_LABELS[game.result]} · ${date} · ${minutes}`;
 }
 
 function GameSummary({ game, goaltender, isOwner }: GameScreenProps): ReactElement {

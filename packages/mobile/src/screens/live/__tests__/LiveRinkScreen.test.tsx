@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
+import { BackHandler, Platform } from 'react-native';
 
 import { buildShot, buildShots } from '../../../../../shared/src/__tests__/builders';
 import { countMarkers, getTotals, layOutRinks, logShot, renderGameScreen, tapRink, touchRink } from '../../../../test/gameScreens';
@@ -57,6 +58,19 @@ describe('the shot sheet', () => {
         expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
         expect(getTotals()).toContain('Shots: 0');
     });
+
+    if (Platform.OS === 'android') {
+        it('closes for the back button', async () => {
+            const addListener = jest.spyOn(BackHandler, 'addEventListener');
+            await renderLiveRink();
+            await tapRink();
+            const [, latestListener] = addListener.mock.lastCall!;
+
+            await act(async () => expect(latestListener()).toBe(true));
+
+            expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+        });
+    }
 
     it('records one shot for a double tap on Save', async () => {
         await renderLiveRink();

@@ -6,8 +6,8 @@ import { LIVE_GAME } from '../../../../test/singleGameCareer';
 
 const PROMPT = 'Where did it go in?';
 
-async function renderAfterGoal() {
-    const app = await renderGameScreen('/live', LIVE_GAME);
+async function renderAfterGoal(options = {}) {
+    const app = await renderGameScreen('/live', { ...LIVE_GAME, ...options });
     await logShot('Goal');
     return app;
 }
@@ -19,6 +19,15 @@ it('stores the tapped zone and closes the prompt', async () => {
 
     expect(getGame().shotEvents).toMatchObject([{ outcome: 'goal', netZone: 'glove_high' }]);
     expect(screen.queryByText(PROMPT)).toBeNull();
+});
+
+it.each([
+    ['left', 'glove_high'],
+    ['right', 'blocker_high'],
+])('draws the right half of the net for catchingHand=%s as %s', async (catchingHand, expectedZone) => {
+    await renderAfterGoal({ catchingHand });
+
+    expect(screen.getByTestId(expectedZone)).toHaveStyle({ left: '50%' });
 });
 
 it('keeps the goal with no zone after Skip', async () => {
