@@ -125,7 +125,7 @@ class ShotEvent(Record):
 
 
 class Tombstone(models.Model):
-    """Marks record_id as deleted for one owner, so that a late upload cannot restore the record."""
+    """Marks `record_id` as deleted for one owner, so that a late upload cannot restore the record."""
 
     owner = models.ForeignKey(User, on_delete=models.CASCADE)
     record_type = models.CharField(choices=RecordType)

@@ -9,6 +9,7 @@ from django.shortcuts import get_object_or_404
 
 from creasebook.accounts.models import User
 from creasebook.achievements.badges import FinalGame, PeriodShots
+from creasebook.common.errors import NoAccessError
 from creasebook.games.choices import GameStatus, Outcome, RecordType
 from creasebook.games.models import Game, Record, Season, ShotEvent, Tombstone
 from creasebook.sharing.selectors import require_read_access
@@ -18,9 +19,16 @@ GAME_ORDER = ("start_at", "id")
 SHOT_ORDER = ("period", "created_at", "id")
 
 
-def get_record(*, user: User, model: type[Record], record_id: UUID) -> Record:
+def get_readable_record(*, user: User, model: type[Record], record_id: UUID) -> Record:
     record = get_object_or_404(model, id=record_id)
     require_read_access(user=user, owner_id=record.owner_id)
+    return record
+
+
+def get_writable_record(*, user: User, model: type[Record], record_id: UUID) -> Record:
+    record = get_object_or_404(model, id=record_id)
+    if record.owner_id != user.id:
+        raise NoAccessError(f"Only its owner can change {record.record_type} {record_id}.")
     return record
 
 
@@ -36,7 +44,7 @@ def list_games(*, user: User, owner_id: UUID, season_id: UUID | None = None) -> 
 
 
 def list_shots(*, user: User, game_id: UUID) -> QuerySet[ShotEvent]:
-    get_record(user=user, model=Game, record_id=game_id)
+    get_readable_record(user=user, model=Game, record_id=game_id)
     return ShotEvent.objects.filter(game_id=game_id).order_by(*SHOT_ORDER)
 
 

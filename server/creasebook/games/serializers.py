@@ -70,8 +70,11 @@ class ShotEventSerializer(RecordSerializer):
     createdAt = fields.DateTimeField(source="created_at")
 
 
+# Items of POST /sync, where the client supplies the id and the timestamps.
+
+
 class SeasonUploadSerializer(SeasonSerializer):
-    pass
+    optional_fields = ()
 
 
 class GameUploadSerializer(GameSerializer):
@@ -80,6 +83,9 @@ class GameUploadSerializer(GameSerializer):
 
 class ShotEventUploadSerializer(ShotEventSerializer):
     optional_fields = ("shotType", "netZone", "deviceId")
+
+
+# Bodies of the single-record routes, where the server supplies updatedAt.
 
 
 class SeasonWriteSerializer(SeasonSerializer):
@@ -95,6 +101,9 @@ class GameWriteSerializer(GameSerializer):
 class ShotEventWriteSerializer(ShotEventSerializer):
     optional_fields = ("id", "createdAt", *ShotEventUploadSerializer.optional_fields)
     ignored_fields = ("updatedAt",)
+
+
+# Query strings of the list routes.
 
 
 class GameQuerySerializer(OwnerQuerySerializer):

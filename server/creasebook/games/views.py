@@ -12,6 +12,7 @@ from rest_framework.serializers import Serializer
 from rest_framework.viewsets import GenericViewSet
 
 from creasebook.accounts.authentication import get_request_user
+from creasebook.accounts.permissions import require_goaltender
 from creasebook.common.serializers import validate_body, validate_query
 from creasebook.games import selectors, serializers
 from creasebook.games.models import Game, Record, Season, ShotEvent
@@ -33,13 +34,17 @@ class RecordViewSet(ListModelMixin, GenericViewSet[Any]):
         return Response(self._serialize_record(pk))
 
     def create(self, request: Request) -> Response:
+        owner = get_request_user(request)
+        require_goaltender(owner)
         fields = validate_body(request, self.write_serializer_class)
-        record_id = create_record(owner=get_request_user(request), model=self.model, fields=fields)
+        record_id = create_record(owner=owner, model=self.model, fields=fields)
         return Response(self._serialize_record(record_id), status=status.HTTP_201_CREATED)
 
     def update(self, request: Request, pk: UUID, partial: bool = False) -> Response:
+        owner = get_request_user(request)
+        record = selectors.get_writable_record(user=owner, model=self.model, record_id=pk)
         fields = validate_body(request, self.write_serializer_class, partial=partial)
-        update_record(owner=get_request_user(request), model=self.model, record_id=pk, fields=fields)
+        update_record(owner=owner, model=self.model, record_id=record.id, fields=fields)
         return Response(self._serialize_record(pk))
 
     def partial_update(self, request: Request, pk: UUID) -> Response:
@@ -50,12 +55,12 @@ class RecordViewSet(ListModelMixin, GenericViewSet[Any]):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     def _serialize_record(self, record_id: UUID) -> Any:
-        record = selectors.get_record(user=get_request_user(self.request), model=self.model, record_id=record_id)
+        record = selectors.get_readable_record(user=get_request_user(self.request), model=self.model, record_id=record_id)
         return self.get_serializer(record).data
 
 
 def add_record_schema(viewset: type[RecordViewSet]) -> type[RecordViewSet]:
-    """Declare the serializers of viewset in the OpenAPI schema."""
+    """Declare the serializers of `viewset` in the OpenAPI schema."""
     update_schema = extend_schema(request=viewset.write_serializer_class)
     return extend_schema_view(
         list=extend_schema(parameters=[viewset.query_serializer_class]),

@@ -45,7 +45,7 @@ def get_readable_change_page(*, user: User, owner_id: UUID, cursor: int) -> Json
 def get_change_page(
     owner_id: UUID, cursor: int, *, named_season_ids: Set[UUID] = frozenset(), named_game_ids: Set[UUID] = frozenset()
 ) -> JsonObject:
-    """Return a ChangesResponse with the first PAGE_SIZE records changed after cursor, plus the named records.
+    """Return a ChangesResponse with the first PAGE_SIZE records changed after `cursor`, plus the named records.
 
     It takes no lock. A record that changes between the queries is returned in its newer state, and again on the next read.
     """

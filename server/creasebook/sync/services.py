@@ -1,5 +1,4 @@
 from creasebook.accounts.models import User
-from creasebook.accounts.permissions import require_goaltender
 from creasebook.games.choices import RecordType
 from creasebook.games.models import Game, Season, ShotEvent
 from creasebook.games.rejections import Rejection
@@ -12,8 +11,7 @@ from creasebook.sync.uploads import Upload, get_validated_fields
 
 
 def sync_records(*, owner: User, upload: Upload) -> tuple[JsonObject, list[Rejection]]:
-    """Apply upload. Return the changes after its cursor plus the seasons and games that it names, and its rejections."""
-    require_goaltender(owner)
+    """Apply `upload`. Return the changes after its cursor plus the seasons and games that it names, and its rejections."""
     require_valid_cursor(owner, upload.cursor)
     rejections = upload.get_validation_rejections()
     game_ids = upload.get_named_game_ids()

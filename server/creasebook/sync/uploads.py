@@ -39,7 +39,7 @@ class Upload:
         return [item for item in self.deletions if item.get_raw_text("type") == record_type]
 
     def get_items(self, record_type: RecordType) -> list[UploadItem]:
-        """Return the records and the deletions of record_type."""
+        """Return the records and the deletions of `record_type`."""
         records = {RecordType.SEASON: self.seasons, RecordType.GAME: self.games, RecordType.SHOT: self.shots}
         return records[record_type] + self.get_deletions(record_type)
 
@@ -63,7 +63,7 @@ def get_validated_fields(items: Iterable[UploadItem]) -> list[dict[str, Any]]:
 
 
 def _parse_ids(items: Iterable[UploadItem], field_name: str) -> set[UUID]:
-    """Return every well-formed UUID in field_name, including those of items that failed validation."""
+    """Return every well-formed UUID in `field_name`, including those of items that failed validation."""
     ids: set[UUID] = set()
     for item in items:
         with suppress(ValueError):

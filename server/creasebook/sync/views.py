@@ -4,6 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from creasebook.accounts.authentication import get_request_user
+from creasebook.accounts.permissions import require_goaltender
 from creasebook.common.serializers import validate_body, validate_query
 from creasebook.sync import serializers
 from creasebook.sync.selectors import get_readable_change_page
@@ -15,8 +16,10 @@ class SyncView(APIView):
     @extend_schema(request=serializers.SyncSerializer, responses=serializers.SyncResponseSerializer)
     def post(self, request: Request) -> Response:
         """Upload records and deletions, and download the changes after cursor."""
+        owner = get_request_user(request)
+        require_goaltender(owner)
         upload = Upload(**validate_body(request, serializers.SyncSerializer))
-        page, rejections = sync_records(owner=get_request_user(request), upload=upload)
+        page, rejections = sync_records(owner=owner, upload=upload)
         return Response({**page, "rejections": serializers.RejectionSerializer(rejections, many=True).data})
 
 

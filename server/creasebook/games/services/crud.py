@@ -5,7 +5,6 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import Max
-from django.shortcuts import get_object_or_404
 from rest_framework import status
 from rest_framework.exceptions import APIException, ValidationError
 
@@ -15,6 +14,7 @@ from creasebook.common.errors import ApiError, LimitExceededError, NoAccessError
 from creasebook.games.choices import GameStatus, RecordType
 from creasebook.games.models import Game, Record, Season, ShotEvent
 from creasebook.games.rejections import Rejection, RejectionCode
+from creasebook.games.selectors import get_writable_record
 from creasebook.games.services.change_set import ChangeSet, commit_changes
 from creasebook.games.services.games import delete_games_unconditionally, save_games
 from creasebook.games.services.seasons import delete_seasons, save_seasons
@@ -28,7 +28,7 @@ class RecordDeletedError(ApiError):
 
 
 def create_record(*, owner: User, model: type[Record], fields: dict[str, Any]) -> UUID:
-    """Create a record and return its id. If owner already has a record with the id in fields, that record stays unchanged."""
+    """Create a record and return its id. If `owner` already has a record with the id in `fields`, that record stays unchanged."""
     record = model(owner=owner, updated_at=get_current_time(), **fields)
 
     def apply_changes(changes: ChangeSet) -> None:
@@ -44,7 +44,7 @@ def create_record(*, owner: User, model: type[Record], fields: dict[str, Any]) -
 
 def update_record(*, owner: User, model: type[Record], record_id: UUID, fields: dict[str, Any]) -> None:
     def apply_changes(changes: ChangeSet) -> None:
-        record = _get_owned_record(owner, model, record_id)
+        record = get_writable_record(user=owner, model=model, record_id=record_id)
         if isinstance(record, Game) and GameStatus.values.index(fields.get("status", record.status)) < record.status_index:
             raise ValidationError({"status": [f"status cannot change from {record.status} to {fields['status']}."]})
         for field_name, value in fields.items():
@@ -60,7 +60,7 @@ def delete_record(*, owner: User, model: type[Record], record_id: UUID) -> None:
     """Delete the record and all its descendants."""
 
     def apply_changes(changes: ChangeSet) -> None:
-        match _get_owned_record(owner, model, record_id):
+        match get_writable_record(user=owner, model=model, record_id=record_id):
             case Season() as season:
                 delete_games_unconditionally(changes, set(season.games.values_list("id", flat=True)))
                 delete_seasons(changes, {record_id})
@@ -70,13 +70,6 @@ def delete_record(*, owner: User, model: type[Record], record_id: UUID) -> None:
                 delete_shots(changes, {record_id})
 
     commit_changes(owner, apply_changes)
-
-
-def _get_owned_record(owner: User, model: type[Record], record_id: UUID) -> Record:
-    record = get_object_or_404(model, id=record_id)
-    if record.owner_id != owner.id:
-        raise NoAccessError(f"Only its owner can change {record.record_type} {record_id}.")
-    return record
 
 
 def _get_timestamp_after(previous: datetime) -> datetime:

@@ -14,7 +14,7 @@ STATUS_FIELDS = ("status", "result", "minutes_played", "status_updated_at")
 
 
 def save_games(changes: ChangeSet, games: Sequence[Game]) -> None:
-    """Store each of games that is new, and merge the others with their stored versions."""
+    """Store each of `games` that is new, and merge the others with their stored versions."""
     if not games:
         return
     stored = StoredRecords(Game, changes.owner, {game.id for game in games})
@@ -74,7 +74,7 @@ def _find_field_errors(game: Game) -> FieldErrors:
 
 
 def _merge_game(current: Game, incoming: Game) -> Game:
-    """Return the merged version, which is current itself if incoming wins no field. A tie keeps current.
+    """Return the merged version, which is `current` itself if `incoming` wins no field. A tie keeps `current`.
 
     The later updated_at wins DETAIL_FIELDS. The further status, then the later status_updated_at, wins STATUS_FIELDS.
     """

@@ -10,7 +10,7 @@ from creasebook.games.services.stored_records import StoredRecords
 
 
 def save_seasons(changes: ChangeSet, seasons: Sequence[Season]) -> None:
-    """Store each of seasons that is new or has a later updated_at than its stored version."""
+    """Store each of `seasons` that is new or has a later updated_at than its stored version."""
     if not seasons:
         return
     stored = StoredRecords(Season, changes.owner, {season.id for season in seasons})

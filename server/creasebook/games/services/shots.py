@@ -12,7 +12,7 @@ from creasebook.games.services.stored_records import StoredRecords, find_id_reje
 
 
 def save_shots(changes: ChangeSet, shots: Sequence[ShotEvent]) -> None:
-    """Store each of shots that is new or has a later updated_at than its stored version."""
+    """Store each of `shots` that is new or has a later updated_at than its stored version."""
     if not shots:
         return
     stored = StoredRecords(ShotEvent, changes.owner, {shot.id for shot in shots})
@@ -61,7 +61,7 @@ def _find_field_errors(shot: ShotEvent, current: ShotEvent | None) -> FieldError
 
 
 def _update_game_totals(changes: ChangeSet, games: Collection[Game]) -> None:
-    """Recount the shots of games and give each game a new revision. updated_at does not change."""
+    """Recount the shots of `games` and give each game a new revision. updated_at does not change."""
     rows = ShotEvent.objects.filter(game__in=games).values_list("game_id", "outcome").annotate(Count("id"))
     shot_counts = {(game_id, outcome): shot_count for game_id, outcome, shot_count in rows}
     for game in games:

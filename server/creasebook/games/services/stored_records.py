@@ -12,7 +12,7 @@ ParentT = TypeVar("ParentT", Season, Game)
 
 
 class StoredRecords(Generic[RecordT]):
-    """The database state of record_ids as seen by owner, read in at most two queries whatever their number."""
+    """The database state of `record_ids` as seen by `owner`, read in at most two queries whatever their number."""
 
     def __init__(self, model: type[RecordT], owner: User, record_ids: Collection[UUID]) -> None:
         rows = model.objects.filter(id__in=record_ids)
@@ -33,7 +33,7 @@ class StoredRecords(Generic[RecordT]):
 
 
 def overwrite_records(model: type[RecordT], records: Collection[RecordT]) -> None:
-    """Update existing rows of the locked owner in one statement. An upsert is much faster than bulk_update's CASE expressions."""
+    """Update existing rows of the locked owner in one statement. Unlike bulk_update, an upsert needs no CASE expressions."""
     field_names = [field.name for field in model._meta.fields if not field.primary_key]
     model.objects.bulk_create(records, update_conflicts=True, unique_fields=["id"], update_fields=field_names)
 
@@ -41,7 +41,7 @@ def overwrite_records(model: type[RecordT], records: Collection[RecordT]) -> Non
 def find_id_rejection(
     record_id: UUID, records: StoredRecords[RecordT], parent_id: UUID, parents: StoredRecords[ParentT]
 ) -> RejectionCode | None:
-    """Return the reason why record_id cannot be stored as a child of parent_id, or None if it can."""
+    """Return the reason why `record_id` cannot be stored as a child of `parent_id`, or None if it can."""
     if record_id in records.foreign_ids or parent_id in parents.foreign_ids:
         return RejectionCode.ID_CONFLICT
     if parent_id in parents.deleted_ids:

@@ -68,6 +68,10 @@ def test_shot_in_a_game_of_another_account_returns_403(stranger_client, game):
     assert stranger_client.post("/shots", build_shot(game)).status_code == 403
 
 
+def test_update_by_another_account_is_refused_before_validation(stranger_client, game):
+    assert get_error(stranger_client.put(f"/games/{game['id']}", {})) == (403, "no_access")
+
+
 def test_shot_301_returns_limit_exceeded(goaltender_client, game):
     upload_records(goaltender_client, shots=build_saves(game, 300))
 
