@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -15,7 +15,7 @@ const OFFLINE_MESSAGES = {
 const WRITE_FAILURE_MESSAGE = 'Can’t save on this device. Free up some storage and keep the app open.';
 
 /** The offline strip. A storage failure replaces it, because the changes are then not saved. It never takes a touch. */
-export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export const SyncBanner = memo(function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
     const { colors } = useAppTheme();
     const role = useAppSelector((state) => selectCurrentUser(state)?.role);
     const isOffline = useAppSelector(selectIsOffline);
@@ -35,7 +35,7 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
             </Text>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, pointerEvents: 'none' },

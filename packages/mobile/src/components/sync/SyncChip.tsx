@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { shallowEqual } from 'react-redux';
 
 import { formatNumber } from '../../formatting';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectPendingCount } from '../../state/records';
+import { selectPendingCount, selectSyncProblems } from '../../state/records';
 import { selectCurrentUserId } from '../../state/session';
 import { selectHasSyncFailed, selectIsOffline, selectIsSyncing, syncNow } from '../../state/sync';
 import type { RootState } from '../../state/types';
@@ -24,14 +24,14 @@ function selectChipContent(state: RootState): { label: string; icon: IconName } 
     if (selectIsSyncing(state)) {
         return { label: 'Syncing', icon: 'cloud-sync-outline' };
     }
-    if (selectHasSyncFailed(state)) {
+    if (selectHasSyncFailed(state) || (pendingCount > 0 && selectSyncProblems(state).length > 0)) {
         return { label: pendingLabel ?? 'Not synced', icon: 'cloud-alert-outline' };
     }
     return pendingLabel ? { label: pendingLabel, icon: 'cloud-upload-outline' } : { label: 'Synced', icon: 'cloud-check-outline' };
 }
 
 /** The sync state of the active profile, for a scoreboard header. Pressing it syncs at once. */
-export function SyncChip(): ReactElement {
+export const SyncChip = memo(function SyncChip(): ReactElement {
     const { colors } = useAppTheme();
     const dispatch = useAppDispatch();
     const { label, icon } = useAppSelector(selectChipContent, shallowEqual);
@@ -52,7 +52,7 @@ export function SyncChip(): ReactElement {
             </View>
         </Pressable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     touchTarget: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },

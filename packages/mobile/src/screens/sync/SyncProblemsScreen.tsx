@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { AppButton, EmptyState } from '../../components/common';
 import { navigateBack, Screen } from '../../components/layout';
-import { ProblemCard, SyncChip } from '../../components/sync';
+import { ProblemCard } from '../../components/sync';
 import { useAppSelector } from '../../state/hooks';
 import { selectSyncProblems } from '../../state/records';
 
 export function SyncProblemsScreen(): ReactElement {
     const problems = useAppSelector(selectSyncProblems);
     return (
-        <Screen title="Sync problems" actions={<SyncChip />}>
+        <Screen title="Sync problems">
             {problems.map((problem) => (
                 <ProblemCard key={problem.record.id} problem={problem} />
             ))}
