@@ -45,6 +45,13 @@ export class SimulationLog {
         }
     }
 
+    recordStorageRemoval(key: string) {
+        const parsedKey = parseKey(key);
+        if (parsedKey?.kind === 'game') {
+            this.storedDeletionIds.add(parsedKey.gameId);
+        }
+    }
+
     private recordStoredGame(gameId: string, entry: GameEntry) {
         for (const shot of [...(entry.serverVersion?.shotEvents ?? []), ...Object.values(entry.shotEdits)]) {
             this.storedShotMarkers.add(getShotMarker(shot));

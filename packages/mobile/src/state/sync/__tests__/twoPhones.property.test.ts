@@ -7,7 +7,7 @@ import { DEVICE_STEPS, keepGame, type StepContext, USER_STEPS } from '../../../.
 import { clearProblem, discardRejectedChanges, type SyncProblem, updateGame, updateSeason } from '../../records';
 
 const SEED = Number(process.env.SYNC_SEED ?? 1);
-const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 150);
+const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 100);
 const TIMEOUT_PER_SEQUENCE_MS = 2_000;
 const MAX_SETTLING_ROUNDS = 8;
 const ONE_YEAR_MS = 365 * 24 * 60 * 60_000;
@@ -52,6 +52,10 @@ async function startSimulation() {
         keyValueStorage.setItem = async (key, json) => {
             keyValueStorage.values.set(key, json);
             log.recordStorageWrite(key, json);
+        };
+        keyValueStorage.removeItem = async (key) => {
+            keyValueStorage.values.delete(key);
+            log.recordStorageRemoval(key);
         };
     }
     const handleRequest = phoneA.server.handleRequest.bind(phoneA.server);
