@@ -1,6 +1,6 @@
 import { LIMITS } from '@creasebook/shared';
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
+import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import OTPTextInput from 'react-native-otp-textinput';
 
 import { FIGURE_FONT_FAMILY, radius, spacing, useAppTheme } from '../../styles';
@@ -23,6 +23,7 @@ export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps
     const [isFocused, setIsFocused] = useState(false);
     const isComplete = value.length === LIMITS.inviteCodeLength;
     const idleColor = hasError ? colors.error : colors.outline;
+    const cellStyle = { ...styles.cell, color: colors.onSurface };
 
     function detectPaste(cellText: string): void {
         if (cellText.length >= LIMITS.inviteCodeLength) {
@@ -76,7 +77,7 @@ export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps
             tintColor={isFocused ? colors.primary : idleColor}
             offTintColor={idleColor}
             containerStyle={styles.cells}
-            textInputStyle={StyleSheet.flatten<TextStyle>([styles.cell, { color: colors.onSurface }])}
+            textInputStyle={cellStyle}
             handleTextChange={(text) => (joinedText.current = text)}
             handleCellTextChange={handleCellChange}
             // The library's own callbacks drop any text that has a space or a hyphen.
