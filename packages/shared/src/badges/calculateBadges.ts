@@ -53,6 +53,9 @@ export function calculateBadges(games: readonly GameWithShots[]): BadgeStatus[] 
                 awards.set(badge, createBadgeAward(badge, game));
             }
         }
+        if (awards.size === BADGES.length) {
+            break;
+        }
     }
 
     return BADGES.map((badge) => ({
