@@ -47,7 +47,14 @@ function addAlertListeners(startListening: AppStartListening): void {
         predicate: (action, state, previousState) =>
             isLocalChange(action) &&
             haveFinalGamesChanged(state, previousState, { userId: action.payload.ownerId, ownerId: action.payload.ownerId }),
-        effect: (_action, { dispatch, getOriginalState }) => dispatch(announceLocalBadges(getOriginalState())),
+        effect: async (_action, { dispatch, getOriginalState, subscribe, unsubscribe }) => {
+            const previousState = getOriginalState();
+            // One gesture can dispatch several edits, such as removing a goal and adding another. Only their result counts.
+            unsubscribe();
+            await Promise.resolve();
+            subscribe();
+            await dispatch(announceLocalBadges(previousState));
+        },
     });
 
     // The server creates alerts only when a final game changes. One request follows the download's last page.

@@ -1,7 +1,7 @@
 import { addGame, flushEffects, installFakeClock, logShutout, SAVE, startSignedInApp, startViewerApp } from './support';
 import { TestPhone } from '../../../../test/TestPhone';
 import { selectBadgeStatuses } from '../../achievements';
-import { deleteGame, recordShot, updateGame } from '../../records';
+import { deleteGame, deleteShots, endGame, recordShot, recordShots, updateGame } from '../../records';
 import { updateProfile } from '../../session';
 import { refreshInBackground } from '../../startup';
 import { createAppStore } from '../../store';
@@ -73,6 +73,20 @@ describe('the logging phone', () => {
         await app.enterForeground();
 
         expect(app.listDeliveredNotifications()).toHaveLength(1);
+    });
+
+    it('does not alert for a shutout that exists only between the edits of one gesture', async () => {
+        const { app } = await startSignedInApp();
+        const gameId = await app.runThunk(addGame('2027-01-16T08:00', 'live'));
+        const [, goal] = await app.runThunk(recordShots(gameId, [SAVE, { ...SAVE, outcome: 'goal' }]));
+        await app.runThunk(endGame(gameId, { result: 'win', minutesPlayed: 45 }));
+
+        await app.runThunk((dispatch) => {
+            dispatch(deleteShots(gameId, [goal.id]));
+            dispatch(recordShot(gameId, { ...SAVE, outcome: 'goal', period: '2' }));
+        });
+
+        expect(app.listDeliveredNotifications()).toEqual([]);
     });
 
     it('alerts for a real shutout after a deleted practice entry', async () => {

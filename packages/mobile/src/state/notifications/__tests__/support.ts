@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 
+import { startStore } from '../../../../test/accountFixtures';
 import type { SeededAccount } from '../../../../test/server';
 import { TestPhone } from '../../../../test/TestPhone';
 import { createGame, createSeason, endGame, recordShots, selectSeasons } from '../../records';
 import { requireCurrentUserId, signInWithSecret } from '../../session';
-import { startStore } from '../../../../test/accountFixtures';
 import type { AppStore, AppThunk } from '../../types';
 
 export const HOUR_MS = 3_600_000;
