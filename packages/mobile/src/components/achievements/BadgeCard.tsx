@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { BadgeSpotlight } from './BadgeSpotlight';
+import { BadgeSpotlight, UNSCALED_WIDTH } from './BadgeSpotlight';
 import { formatLongDate } from '../../formatting';
 import { formatAwardStatistic, formatBadgeName } from '../../state/achievements';
 import { brandColors } from '../../styles';
@@ -11,8 +11,6 @@ import { Figure, Logo } from '../common';
 
 export const BADGE_CARD_SIZE = { widthPx: 1080, heightPx: 1350 };
 
-/** The card width that the sizes in this file are written for. */
-const LAYOUT_WIDTH = 360;
 const MAX_SINGLE_LINE_NAME_LENGTH = 20;
 
 interface BadgeCardProps {
@@ -21,10 +19,10 @@ interface BadgeCardProps {
     width: number;
 }
 
-/** The shareable image. It leaves the app, so it names no opponent, time or place. */
+/** The shareable image. It leaves the app, so it names no opponent, time or location. */
 export function BadgeCard({ award, goaltenderName, width }: BadgeCardProps): ReactElement {
     const height = (width * BADGE_CARD_SIZE.heightPx) / BADGE_CARD_SIZE.widthPx;
-    const scale = width / LAYOUT_WIDTH;
+    const scale = width / UNSCALED_WIDTH;
     const nameSize = goaltenderName.length > MAX_SINGLE_LINE_NAME_LENGTH ? 17 : 25;
     const lines = [
         { text: goaltenderName, size: nameSize, variant: 'titleLarge', color: brandColors.onScoreboard },

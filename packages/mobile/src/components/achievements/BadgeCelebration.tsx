@@ -1,10 +1,10 @@
 import type { Badge } from '@creasebook/shared';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, Easing, Pressable, StyleSheet } from 'react-native';
+import { Animated, Easing, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Portal, Text } from 'react-native-paper';
 
-import { BadgeSpotlight } from './BadgeSpotlight';
+import { BadgeSpotlight, UNSCALED_WIDTH } from './BadgeSpotlight';
 import { Confetti } from './Confetti';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { celebrationEnded } from '../../state/achievements';
@@ -12,6 +12,7 @@ import { useAppDispatch } from '../../state/hooks';
 import { brandColors } from '../../styles';
 
 const DURATION_MS = 2600;
+const MAX_SPOTLIGHT_SCALE = 1.5;
 
 interface BadgeCelebrationProps {
     gameId: string;
@@ -26,6 +27,7 @@ interface BadgeCelebrationProps {
 export function BadgeCelebration({ gameId, featuredBadge, badgeCount }: BadgeCelebrationProps): ReactElement {
     const dispatch = useAppDispatch();
     const isReducedMotion = useReducedMotion();
+    const spotlightScale = Math.min(useWindowDimensions().width / UNSCALED_WIDTH, MAX_SPOTLIGHT_SCALE);
     const [progress] = useState(() => new Animated.Value(0));
 
     useEffect(() => {
@@ -48,7 +50,7 @@ export function BadgeCelebration({ gameId, featuredBadge, badgeCount }: BadgeCel
                 >
                     {!isReducedMotion && <Confetti progress={progress} />}
                     <Animated.View style={!isReducedMotion && { transform: [{ scale }] }}>
-                        <BadgeSpotlight badge={featuredBadge} scale={1} />
+                        <BadgeSpotlight badge={featuredBadge} scale={spotlightScale} />
                         <Text variant="titleLarge" style={styles.message}>
                             {badgeCount === 1 ? 'New badge!' : `${badgeCount} new badges!`}
                         </Text>

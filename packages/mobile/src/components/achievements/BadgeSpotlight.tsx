@@ -8,11 +8,14 @@ import { formatBadgeName } from '../../state/achievements';
 import { brandColors } from '../../styles';
 import { Figure } from '../common';
 
+/** The width, margins included, that a `scale` of 1 needs. */
+export const UNSCALED_WIDTH = 360;
+
 const MAX_TITLE_SIZE = 56;
 /** The product of font size and character count at which a title fills the width. */
 const TITLE_SIZE_BUDGET = 660;
 
-/** An earned badge and its name, for the scoreboard colour. At a `scale` of 1 it suits a width of 360. */
+/** An earned badge and its name, for the scoreboard colour. */
 export function BadgeSpotlight({ badge, scale }: { badge: Badge; scale: number }): ReactElement {
     const title = formatBadgeName(badge);
     const titleSize = Math.min(MAX_TITLE_SIZE, TITLE_SIZE_BUDGET / title.length);

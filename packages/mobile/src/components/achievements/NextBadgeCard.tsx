@@ -8,7 +8,6 @@ import { BadgeProgressBar } from './BadgeProgressBar';
 import { openBadge } from './openBadge';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { describeBadgeStatus, formatBadgeProgress, selectBadgeStatuses } from '../../state/achievements';
-
 import { spacing } from '../../styles';
 import { RowGroup, SecondaryText } from '../common';
 

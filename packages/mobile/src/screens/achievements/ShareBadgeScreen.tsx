@@ -45,7 +45,7 @@ export function ShareBadgeScreen({ award, goaltenderName }: { award: BadgeAward;
                     <BadgeCard award={award} goaltenderName={goaltenderName} width={BADGE_CARD_SIZE.widthPx / PixelRatio.get()} />
                 </View>
             </View>
-            <Screen hideSyncBanner title="Share badge" leading="close" footer={footer}>
+            <Screen title="Share badge" leading="close" footer={footer}>
                 <View style={styles.preview}>
                     <BadgeCard award={award} goaltenderName={goaltenderName} width={previewWidth} />
                 </View>
