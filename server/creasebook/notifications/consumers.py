@@ -1,6 +1,7 @@
 import asyncio
 import time
 from contextlib import suppress
+from typing import Any
 
 import orjson
 from channels.db import database_sync_to_async
@@ -24,6 +25,15 @@ class ChangeNotificationConsumer(AsyncWebsocketConsumer):
     expiry_task: asyncio.Task[None] | None = None
     is_closing = False
 
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        # Channels skips `disconnect` when a handler raises, as one does during a database outage.
+        try:
+            await super().__call__(*args, **kwargs)
+        finally:
+            self._cancel_expiry()
+            if self.credential:
+                await self.channel_layer.group_discard(get_user_group_name(self.credential.user_id), self.channel_name)
+
     async def connect(self) -> None:
         if self.scope["path"] != SOCKET_PATH:
             raise DenyConnection
@@ -42,11 +52,6 @@ class ChangeNotificationConsumer(AsyncWebsocketConsumer):
         await self.channel_layer.group_add(get_user_group_name(credential.user_id), self.channel_name)
         self._schedule_expiry(token["exp"] - time.time())
         await self._send_message({"type": "authenticated"})
-
-    async def disconnect(self, code: int) -> None:
-        self._cancel_expiry()
-        if self.credential:
-            await self.channel_layer.group_discard(get_user_group_name(self.credential.user_id), self.channel_name)
 
     # Channels dispatches each event to the method that its `type` names.
 

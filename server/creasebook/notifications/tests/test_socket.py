@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 from channels.db import database_sync_to_async
+from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
@@ -166,6 +167,11 @@ class TestClosing:
         await upload_season(link.owner)
 
         assert await viewer_socket.receive_json_from(TIMEOUT_SECONDS) == build_notification(link.owner)
+
+    async def test_closed_socket_leaves_its_group(self, viewer_socket):
+        await viewer_socket.disconnect(timeout=TIMEOUT_SECONDS)
+
+        assert get_channel_layer().groups == {}
 
     async def test_other_path_is_refused(self, socket):
         socket.scope["path"] = "/other"
