@@ -42,17 +42,21 @@ def run_module(arguments: list[str], **environment: str) -> Iterator[subprocess.
 @contextmanager
 def run_api_server(**environment: str) -> Iterator[str]:
     """Run one uvicorn process on a free port, and yield its base URL once it accepts connections."""
-    port = _find_free_port()
+    port = find_free_port()
     with run_module(
         ["uvicorn", "config.asgi:application", f"--port={port}", "--lifespan=off", "--log-level=warning"], **environment
     ):
-        wait_until(lambda: _is_port_open(port), f"uvicorn listens on port {port}")
+        wait_for_port(port)
         yield f"http://127.0.0.1:{port}"
 
 
-def _find_free_port() -> int:
+def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return int(listener.getsockname()[1])
+
+
+def wait_for_port(port: int) -> None:
+    wait_until(lambda: _is_port_open(port), f"port {port} accepts connections")
 
 
 def _is_port_open(port: int) -> bool:

@@ -3,6 +3,7 @@
 import re
 
 import pytest
+from django.db import transaction
 from rest_framework.schemas.generators import EndpointEnumerator
 from rest_framework.test import APIClient
 
@@ -11,7 +12,6 @@ from creasebook.games.tests.payloads import build_final_game, build_game, build_
 from creasebook.sharing.tests.factories import ActiveShareLinkFactory, ShareLinkFactory
 
 CALLERS = ["anonymous", "owner", "viewer", "revoked_viewer", "stranger"]
-OUTSIDERS = ["anonymous", "revoked_viewer", "stranger"]
 
 # One status for each of CALLERS.
 EXPECTED_STATUSES = {
@@ -97,8 +97,12 @@ class Scenario:
         }
 
     def send_request(self, operation, caller):
+        """Send one request and roll it back, so that every caller meets the same data."""
         method, path = operation.format(**self.path_ids).split()
-        return getattr(self.clients[caller], method.lower())(path, self.build_bodies().get(operation))
+        savepoint_id = transaction.savepoint()
+        response = getattr(self.clients[caller], method.lower())(path, self.build_bodies().get(operation))
+        transaction.savepoint_rollback(savepoint_id)
+        return response
 
     def build_bodies(self):
         unknown_device = {"deviceSecret": "ab" * 32}
@@ -141,11 +145,13 @@ def test_matrix_covers_every_route_and_method():
     assert set(map(normalize_operation, EXPECTED_STATUSES)) == set(map(normalize_operation, routed_operations))
 
 
-@pytest.mark.parametrize("caller", CALLERS)
 @pytest.mark.parametrize("operation", EXPECTED_STATUSES)
-def test_caller_has_the_expected_access(scenario, operation, caller):
-    response = scenario.send_request(operation, caller)
+def test_each_caller_gets_the_expected_status(scenario, operation):
+    statuses = tuple(scenario.send_request(operation, caller).status_code for caller in CALLERS)
 
-    assert response.status_code == EXPECTED_STATUSES[operation][CALLERS.index(caller)]
-    if caller in OUTSIDERS:
-        assert PRIVATE_TEXT not in response.text
+    assert statuses == EXPECTED_STATUSES[operation]
+
+
+@pytest.mark.parametrize("caller", ["anonymous", "revoked_viewer", "stranger"])
+def test_no_response_leaks_the_data_of_the_owner(scenario, caller):
+    assert [operation for operation in EXPECTED_STATUSES if PRIVATE_TEXT in scenario.send_request(operation, caller).text] == []

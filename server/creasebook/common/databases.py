@@ -28,9 +28,14 @@ def connect_to_server() -> psycopg.Connection[Any]:
         ) from error
 
 
-def create_database_if_missing(database_name: str) -> None:
+def has_database(database_name: str) -> bool:
     with connect_to_server() as server:
-        if not server.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
+        return server.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone() is not None
+
+
+def create_database_if_missing(database_name: str) -> None:
+    if not has_database(database_name):
+        with connect_to_server() as server:
             server.execute(sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0").format(sql.Identifier(database_name)))
 
 

@@ -4,7 +4,7 @@ import pytest
 from django.core.management import CommandError, call_command
 from django.db import connection
 
-from creasebook.common.databases import connect_to_server, drop_database
+from creasebook.common.databases import drop_database, has_database
 
 
 @pytest.fixture
@@ -20,8 +20,7 @@ def test_database_exists_after_the_command(missing_database_name, run_count):
     for _ in range(run_count):
         call_command("create_database")
 
-    with connect_to_server() as server:
-        assert (missing_database_name,) in server.execute("SELECT datname FROM pg_database").fetchall()
+    assert has_database(missing_database_name)
 
 
 def test_unreachable_server_is_reported_in_one_line_with_its_address(monkeypatch):
