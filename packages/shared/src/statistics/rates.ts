@@ -4,7 +4,7 @@ import { getRegulationMinutes } from '../domain/games';
 import type { Game, GameFormat } from '../domain/types';
 
 /** Shown for a rate whose denominator is zero. */
-export const NO_VALUE = '—';
+const NO_VALUE = '—';
 
 /** Returns the save percentage in thousandths (915 for .915), with halves rounded up in integer arithmetic. */
 export function calculateSaveThousandths(saves: number, shots: number): number | null {

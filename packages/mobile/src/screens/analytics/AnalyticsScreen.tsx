@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AnalyticsLinks, CompareTab, HeatMapTab, PeriodsTab, TrendTab } from '../../components/analytics';
-import { AppButton, EmptyState, SegmentedControl, Select } from '../../components/common';
+import { AppButton, EmptyState, Notice, SegmentedControl, Select } from '../../components/common';
 import { Screen } from '../../components/layout';
 import { FirstDownloadProgress } from '../../components/sync';
 import { useGoaltender } from '../../hooks/useGoaltender';
@@ -87,6 +87,9 @@ export function AnalyticsScreen(): ReactElement {
             contentKey={tab}
             onRefresh={() => dispatch(syncNow())}
         >
+            {hasFinalGames && !isDownloaded && (
+                <Notice message="Some games haven’t downloaded yet, so these numbers are incomplete." />
+            )}
             {hasFinalGames ? renderTab() : renderEmptyState()}
         </Screen>
     );

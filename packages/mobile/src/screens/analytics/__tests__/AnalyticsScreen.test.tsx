@@ -1,10 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { MIXED_LENGTH_SEASONS } from './mixedLengthSeasons';
 import { chooseOption, openAnalytics } from './openAnalytics';
 import { buildCareer, buildGame, buildShots } from '../../../../../shared/src/__tests__/builders';
-import { pressButton, renderApp } from '../../../../test/renderApp';
+import { advanceTime, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
 import { TestPhone } from '../../../../test/TestPhone';
+import { signInWithSecret } from '../../../state/session';
+
+function setWindowWidth(width: number) {
+    Dimensions.set({ window: { ...Dimensions.get('window'), width } });
+}
+
+beforeEach(() => setWindowWidth(390));
 
 describe('Analytics', () => {
     it('asks for a finished game while the only game is live', async () => {
@@ -42,6 +50,21 @@ describe('Analytics', () => {
         await renderApp(phone, { deviceSecret, url: `/goaltender/${owner.id}/analytics` });
 
         expect(screen.getByLabelText('GAA: 2.45')).toBeOnTheScreen();
+    });
+
+    it('says that the figures are incomplete while the first download is unfinished', async () => {
+        const phone = new TestPhone();
+        const { user, deviceSecret } = phone.server.seedAccount();
+        phone.server.seedRecords(user.id, buildCareer({ 2025: Array(101).fill(buildGame(buildShots(1, 0))) }));
+        const { store } = await renderApp(phone);
+        const firstPage = phone.network.holdNextResponse('POST /sync');
+        await act(() => store.dispatch(signInWithSecret(deviceSecret)));
+        await advanceTime();
+        phone.network.holdNextRequest('POST /sync');
+        await act(() => firstPage.release());
+        await pressControl('tab', 'Analytics');
+
+        expect(screen.getByText('Some games haven’t downloaded yet, so these numbers are incomplete.')).toBeOnTheScreen();
     });
 
     it("explains GAA with the season's own game length", async () => {
@@ -87,6 +110,13 @@ describe('Trend tab', () => {
         await pressButton(/^vs Eastview Kings/);
 
         expect(getPathname()).toBe(`/game/${career.games[3].id}`);
+    });
+
+    it('lists the latest games on a tablet', async () => {
+        setWindowWidth(834);
+        await openAnalytics(MIXED_LENGTH_SEASONS);
+
+        expect(screen.getByRole('button', { name: /^vs Valley Storm/ })).toBeOnTheScreen();
     });
 
     it('zooms a long trend to 20 games', async () => {
