@@ -2,10 +2,11 @@ import { formatSavePercentage, type GameResult, type GameWithShots, isGameStale 
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
+import { formatSaveCount } from '../../charts';
 import { formatMatchup, formatRelativeDateTime, RESULT_LABELS } from '../../formatting';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { Figure, ListRow } from '../common';
-import { describeFinalGame, describeSaves } from './gameDescriptions';
+import { describeFinalGame } from './gameDescriptions';
 import { DateTile, ResultTile } from './GameTiles';
 import { LiveChip } from './LiveChip';
 
@@ -50,7 +51,7 @@ function UnfinishedGameRow({ game, onPress }: GameRowProps): ReactElement {
         return <ListRow {...rowProps} description={formatRelativeDateTime(game.startAt, now)} />;
     }
     if (isGameStale(game, now)) {
-        return <ListRow {...rowProps} description={`Not finished · ${describeSaves(game)}`} />;
+        return <ListRow {...rowProps} description={`Not finished · ${formatSaveCount(game)}`} />;
     }
-    return <ListRow {...rowProps} description={describeSaves(game)} trailing={<LiveChip />} />;
+    return <ListRow {...rowProps} description={formatSaveCount(game)} trailing={<LiveChip />} />;
 }

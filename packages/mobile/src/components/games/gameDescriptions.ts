@@ -1,4 +1,4 @@
-import { type Game, type GameFormat, isShutout, type ShotTotals } from '@creasebook/shared';
+import { type Game, type GameFormat, isShutout } from '@creasebook/shared';
 import moment from 'moment';
 
 import { formatSaveCount } from '../../charts';
@@ -14,11 +14,6 @@ export function formatInlineStartTime(game: Pick<Game, 'startAt'>, now: Date): s
     return formatRelativeDateTime(game.startAt, now).replace(/^(Today|Tomorrow|Yesterday)/, (day) => day.toLowerCase());
 }
 
-/** "24 of 28" or "No shots" */
-export function describeSaves(totals: ShotTotals): string {
-    return totals.shots === 0 ? 'No shots' : formatSaveCount(totals);
-}
-
 /** "3 × 15 min" */
 export function formatGameFormat({ periodCount, periodLengthMin }: GameFormat): string {
     return `${periodCount} × ${periodLengthMin} min`;
@@ -26,6 +21,6 @@ export function formatGameFormat({ periodCount, periodLengthMin }: GameFormat): 
 
 /** "Jan 9 · 27 of 27 · Shutout" */
 export function describeFinalGame(game: Game): string {
-    const description = `${formatGameDate(game.startAt)} · ${describeSaves(game)}`;
+    const description = `${formatGameDate(game.startAt)} · ${formatSaveCount(game)}`;
     return isShutout(game) ? `${description} · Shutout` : description;
 }

@@ -2,9 +2,10 @@ import type { GameResult, GameWithShots } from '@creasebook/shared';
 import { orderBy } from 'es-toolkit';
 import moment from 'moment';
 
+import { formatSaveCount } from '../../charts';
 import { formatMatchup } from '../../formatting';
 import type { Goaltender } from '../../state/sharing';
-import { describeSaves, formatGameDate, formatInlineStartTime } from '../games/gameDescriptions';
+import { formatGameDate, formatInlineStartTime } from '../games/gameDescriptions';
 import { groupGamesByPhase } from '../games/gameSchedule';
 
 export interface GoaltenderActivity {
@@ -21,7 +22,7 @@ const RESULT_VERBS: Record<GameResult, string> = { win: 'Won', loss: 'Lost', tie
 
 function describeStartedGame(game: GameWithShots): string {
     return game.status === 'final' && game.result !== null
-        ? `${RESULT_VERBS[game.result]} ${formatGameDate(game.startAt)} · ${describeSaves(game)}`
+        ? `${RESULT_VERBS[game.result]} ${formatGameDate(game.startAt)} · ${formatSaveCount(game)}`
         : `Not finished · ${formatMatchup(game)}`;
 }
 
