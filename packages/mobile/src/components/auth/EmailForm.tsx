@@ -48,6 +48,7 @@ export function EmailForm({ label, defaultEmail, currentEmail, onSubmit }: Email
                 control={control}
                 name="email"
                 label={label}
+                placeholder="name@example.com"
                 inputMode="email"
                 autoComplete="email"
                 autoCapitalize="none"

@@ -23,7 +23,7 @@ const ROLE_DETAILS: Record<Role, { icon: IconName; description: string }> = {
 export function RolePicker({ value, error, onChange }: RolePickerProps): ReactElement {
     const { colors } = useAppTheme();
     return (
-        <Field label={GROUP_LABEL} error={error} hint="A profile keeps its role. You can add another profile any time.">
+        <Field label={GROUP_LABEL} error={error} hint="Need both? You can add another profile later.">
             <View role="radiogroup" aria-label={GROUP_LABEL} style={styles.options}>
                 {ROLES.map((role) => {
                     const isSelected = role === value;
@@ -42,7 +42,7 @@ export function RolePicker({ value, error, onChange }: RolePickerProps): ReactEl
                             <ListRow
                                 title={ROLE_LABELS[role]}
                                 description={description}
-                                leading={<Avatar icon={icon} size={48} />}
+                                leading={<Avatar icon={icon} />}
                                 trailing={
                                     <Icon
                                         name={isSelected ? 'check-circle' : 'circle-outline'}
@@ -61,5 +61,5 @@ export function RolePicker({ value, error, onChange }: RolePickerProps): ReactEl
 
 const styles = StyleSheet.create({
     options: { gap: spacing.sm, marginVertical: spacing.xs },
-    option: { minHeight: 88, justifyContent: 'center', borderRadius: radius.card, borderWidth: 2 },
+    option: { minHeight: 80, justifyContent: 'center', borderRadius: radius.card, borderWidth: 2 },
 });

@@ -6,6 +6,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { brandColors, darkTheme } from '../../styles';
 import { RinkDrawing, ShotMarkers } from '../rink';
 
+/** Extends past the blue line, so that the fade leaves that line visible. */
+const VIEW_BOX_FEET = { x: -1, y: 112, width: 87, height: 89 };
+
 const SAVE_LOCATIONS = [
     { x: 0.31, y: 0.725 },
     { x: 0.84, y: 0.715 },
@@ -32,27 +35,29 @@ export function SignInArtwork(): ReactElement {
             <View style={styles.viewport}>
                 <View style={styles.rink}>
                     <ThemeProvider theme={darkTheme}>
-                        <RinkDrawing view="defendingEnd">
+                        <RinkDrawing view={VIEW_BOX_FEET}>
                             <ShotMarkers shots={SAVES} radiusFeet={1.2} />
                         </RinkDrawing>
                     </ThemeProvider>
                 </View>
-                <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-                    <Defs>
-                        <LinearGradient id="signInFade" x1="0" y1="0" x2="0" y2="1">
-                            <Stop offset="0.02" stopColor={brandColors.scoreboard} stopOpacity={1} />
-                            <Stop offset="0.5" stopColor={brandColors.scoreboard} stopOpacity={0} />
-                        </LinearGradient>
-                    </Defs>
-                    <Rect width="100%" height="100%" fill="url(#signInFade)" />
-                </Svg>
+                <View style={StyleSheet.absoluteFill}>
+                    <Svg width="100%" height="100%">
+                        <Defs>
+                            <LinearGradient id="signInFade" x1="0" y1="0" x2="0" y2="1">
+                                <Stop offset="0.02" stopColor={brandColors.scoreboard} stopOpacity={1} />
+                                <Stop offset="0.4" stopColor={brandColors.scoreboard} stopOpacity={0} />
+                            </LinearGradient>
+                        </Defs>
+                        <Rect width="100%" height="100%" fill="url(#signInFade)" />
+                    </Svg>
+                </View>
             </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    container: { flexGrow: 3 },
+    container: { flexGrow: 2 },
     viewport: { position: 'absolute', bottom: 0, width: '100%', maxHeight: '100%', justifyContent: 'flex-end', overflow: 'hidden' },
     rink: { opacity: 0.55 },
 });

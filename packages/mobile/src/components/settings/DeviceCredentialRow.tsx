@@ -20,7 +20,7 @@ export function DeviceCredentialRow({ credential, isRemovalDisabled, onRemove }:
     async function confirmRemoval(): Promise<void> {
         const isConfirmed = await requestConfirmation({
             title: `Remove ${deviceName}?`,
-            message: 'It’s signed out the next time it connects. Anything it hasn’t synced stays on it until it signs in again.',
+            message: `This signs out the phone added on ${formatDate(credential.createdAt)}. Anything it hasn’t synced stays on it until it signs in again.`,
             confirmLabel: 'Remove phone',
             destructive: true,
         });
@@ -32,7 +32,7 @@ export function DeviceCredentialRow({ credential, isRemovalDisabled, onRemove }:
     return (
         <ListRow
             title={deviceName}
-            description={`${usage}\nAdded ${formatDate(credential.createdAt)}`}
+            description={usage}
             leading={<Avatar icon={credential.isCurrent ? 'cellphone-check' : 'cellphone'} />}
             trailing={
                 !credential.isCurrent && (

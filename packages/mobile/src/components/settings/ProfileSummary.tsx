@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SettingsLink } from './SettingsLink';
-import { formatCount, formatDate } from '../../formatting';
+import { formatCount } from '../../formatting';
 import { useAppSelector } from '../../state/hooks';
 import { selectDeviceUsers } from '../../state/session';
 import { spacing } from '../../styles';
@@ -19,7 +19,7 @@ export function ProfileSummary({ user }: { user: User }): ReactElement {
                 <Avatar name={user.displayName} size={56} />
                 <View style={styles.text}>
                     <Text variant="titleLarge">{user.displayName}</Text>
-                    <SecondaryText>{`${ROLE_LABELS[user.role]} · Joined ${formatDate(user.createdAt)}`}</SecondaryText>
+                    <SecondaryText>{ROLE_LABELS[user.role]}</SecondaryText>
                 </View>
             </View>
             <SettingsLink icon="pencil-outline" title="Change name" href="/settings/name" />

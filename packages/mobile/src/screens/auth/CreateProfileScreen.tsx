@@ -30,7 +30,17 @@ export function CreateProfileScreen(): ReactElement {
         <Screen
             hideSyncBanner
             title={isFirstProfile ? 'Set up your profile' : 'Add a profile'}
-            footer={<AppButton variant="accent" label="Create profile" loading={request.isSubmitting} onPress={submitForm} />}
+            subtitle="No password or email needed"
+            footer={
+                <>
+                    {' '}
+                    <RequestErrorNotice
+                        error={request.error}
+                        offlineMessage="Creating a profile needs a connection. Connect and try again."
+                    />
+                    <AppButton variant="accent" label="Create profile" loading={request.isSubmitting} onPress={submitForm} />
+                </>
+            }
         >
             <RolePicker value={role.value} error={roleState.error?.message} onChange={role.onChange} />
             {role.value && (
@@ -41,10 +51,6 @@ export function CreateProfileScreen(): ReactElement {
                     onSubmitEditing={submitForm}
                 />
             )}
-            <RequestErrorNotice
-                error={request.error}
-                offlineMessage="Creating a profile needs a connection. Connect and try again."
-            />
             <AppButton variant="text" label="I already have an account" onPress={() => router.replace('/recover')} />
         </Screen>
     );

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { DeviceProfileRow, openStartScreen, RequestErrorNotice, RevokedProfileNotice } from '../../components/auth';
 import { Avatar, ListRow, RowGroup, SecondaryText } from '../../components/common';
 import { Screen } from '../../components/layout';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectDeviceUsers, selectSessionStatus, switchProfile } from '../../state/session';
+import { discoverProfiles, selectDeviceUsers, selectSessionStatus, switchProfile } from '../../state/session';
 
 export function ProfilesScreen(): ReactElement {
     const dispatch = useAppDispatch();
@@ -18,6 +18,10 @@ export function ProfilesScreen(): ReactElement {
         await dispatch(switchProfile(userId));
         openStartScreen();
     });
+
+    useEffect(() => {
+        void dispatch(discoverProfiles());
+    }, [dispatch]);
 
     return (
         <Screen hideSyncBanner title={isSignedIn ? 'Switch profile' : 'Choose a profile'}>
@@ -37,7 +41,7 @@ export function ProfilesScreen(): ReactElement {
                 <ListRow
                     showChevron
                     title="Add a profile"
-                    description="Log for another goaltender, or follow one"
+                    description="Another goaltender, or a viewer"
                     leading={<Avatar icon="plus" />}
                     onPress={() => router.navigate('/create-profile')}
                 />

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: brandColors.scoreboard },
     column: { width: '100%', maxWidth: 520, alignSelf: 'center', paddingHorizontal: spacing.xl },
     content: { flexGrow: 1, gap: spacing.lg },
-    brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.xl },
+    brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.xxl },
     tagline: { textAlign: 'center' },
     footer: { paddingVertical: spacing.xl },
     button: { minHeight: 56, borderRadius: radius.pill },

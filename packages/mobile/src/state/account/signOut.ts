@@ -1,9 +1,10 @@
+import { flushStorage } from '../persistence';
 import { selectPendingCount } from '../records';
 import { deleteServerCredential, refreshProfile, requireCurrentUserId, selectSignedInUser, signedOut } from '../session';
 import { syncProfile } from '../sync';
 import type { AppThunk } from '../types';
 
-export type SignOutResult = 'signedOut' | 'changesPending';
+type SignOutResult = 'signedOut' | 'changesPending';
 
 /**
  * Syncs the active profile, then signs it out. Rejects when the server is unreachable. If changes are still pending after the
@@ -35,5 +36,6 @@ export function deleteAccount(): AppThunk<Promise<void>> {
         // This proves that the credential is valid, so a refusal after the next request means that the deletion succeeded.
         await dispatch(refreshProfile(userId));
         await dispatch(deleteServerCredential(userId, 'deleted'));
+        await dispatch(flushStorage());
     };
 }

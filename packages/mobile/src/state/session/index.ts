@@ -1,4 +1,3 @@
-export { SessionEndedError } from '../../services/api';
 export { addSessionListeners } from './listeners';
 export { refreshProfile, updateProfile } from './profile';
 export { recoverAccount, requestRecoveryCode } from './recovery';
@@ -14,8 +13,8 @@ export {
     selectSignedInUser,
     selectSignedInUsers,
 } from './selectors';
-export { createProfile, signIn, type SignInResult, signInWithSecret, switchProfile } from './signIn';
+export { createProfile, discoverProfiles, signIn, signInWithSecret, switchProfile } from './signIn';
 export { deleteServerCredential } from './signOut';
-export { profileEdited, profileReceived, profileSwitched, sessionReducer, signedIn, signedOut } from './slice';
+export { profileEdited, profileReceived, sessionReducer, signedIn, signedOut } from './slice';
 export { storedProfiles, storedSignOuts } from './storedValues';
-export type { NewProfile, ProfileEdits, SessionStatus, SignOutReason } from './types';
+export type { NewProfile } from './types';

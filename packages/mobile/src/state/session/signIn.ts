@@ -1,7 +1,8 @@
 import type { Session, User } from '@creasebook/shared';
-import { compact } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 
 import { SessionEndedError } from '../../services/api';
+import { reportError } from '../../services/crashReporting/reportError';
 import type { Services } from '../../services/types';
 import type { AppThunk } from '../types';
 import { createSession, findSession } from './api';
@@ -12,11 +13,11 @@ import {
     readDeviceSecret,
     writeCredential,
 } from './credentials';
-import { selectLastSignOut, selectSignedInUser, selectSignedInUsers } from './selectors';
+import { selectDeviceUsers, selectLastSignOut, selectSignedInUser, selectSignedInUsers } from './selectors';
 import { profilesDiscovered, profileSwitched, signedIn, signedOut } from './slice';
 import type { NewProfile } from './types';
 
-export type SignInResult = 'signedIn' | 'chooseProfile' | 'createProfile' | 'recoverAccount';
+type SignInResult = 'signedIn' | 'chooseProfile' | 'createProfile' | 'recoverAccount';
 
 type DeviceSession = Session & { deviceSecret: string };
 
@@ -39,6 +40,25 @@ async function findStoredSession(services: Services, userId: string): Promise<De
     return session && { ...session, deviceSecret };
 }
 
+/** Returns the keychain's accounts that the server accepts, other than `excludedUserIds`. */
+async function listStoredSessions(services: Services, excludedUserIds: string[] = []): Promise<DeviceSession[]> {
+    const userIds = difference(await readCredentialUserIds(services.secureStorage), excludedUserIds);
+    return compact(await Promise.all(userIds.map((userId) => findStoredSession(services, userId))));
+}
+
+/** Adds a signed-out profile for each valid secret that has none, for example because its stored value was unreadable. */
+export function discoverProfiles(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, services) => {
+        try {
+            const knownUserIds = selectDeviceUsers(getState()).map((user) => user.id);
+            const sessions = await listStoredSessions(services, knownUserIds);
+            dispatch(profilesDiscovered({ users: sessions.map((session) => session.user) }));
+        } catch (error) {
+            reportError(services.crashReporter, error);
+        }
+    };
+}
+
 /** Signs in if this device holds exactly one account. Otherwise returns the step that the user takes next. */
 export function signIn(): AppThunk<Promise<SignInResult>> {
     return async (dispatch, getState, services) => {
@@ -46,8 +66,7 @@ export function signIn(): AppThunk<Promise<SignInResult>> {
             return 'chooseProfile';
         }
 
-        const userIds = await readCredentialUserIds(services.secureStorage);
-        const sessions = compact(await Promise.all(userIds.map((userId) => findStoredSession(services, userId))));
+        const sessions = await listStoredSessions(services);
         const isRecoverySuggested = selectLastSignOut(getState())?.isRecoverable;
         if (sessions.length > 1 || (sessions.length === 1 && isRecoverySuggested)) {
             dispatch(profilesDiscovered({ users: sessions.map((session) => session.user) }));

@@ -83,6 +83,17 @@ describe('Switch profile', () => {
         expect(screen.getByText('Hi, Demo Sibling')).toBeVisible();
     });
 
+    it('lists a profile whose stored value became unreadable', async () => {
+        const { user } = await startSignedInStore(phone);
+        phone.keyValueStorage.values.set(`values/${user.id}/profile`, '{"version":');
+        await renderApp(phone, phone.server.seedAccount({ displayName: 'Demo Sibling' }));
+        await pressButton('Settings');
+
+        await pressButton(/Switch profile/);
+
+        expect(screen.getByRole('button', { name: 'Demo Goalie, Goaltender, Signed out' })).toBeVisible();
+    });
+
     it('says that a signed-out profile needs a connection', async () => {
         const { store } = await renderWithTwoProfiles();
         await signOutAndOpenProfileList(store);

@@ -73,6 +73,12 @@ describe('sendRequest', () => {
         await expect(sendRequest(network, { url: '/file', responseType: 'arraybuffer' })).rejects.toBeInstanceOf(OfflineError);
     });
 
+    it('decodes an API error in place of a file', async () => {
+        const network = await startServerWithResponse(401, JSON_HEADERS, '{"code":"not_authenticated"}');
+
+        await expect(sendRequest(network, { url: '/file', responseType: 'arraybuffer' })).rejects.toMatchObject({ status: 401 });
+    });
+
     it('treats a dropped connection as offline', async () => {
         const network = await startServer((request) => request.socket.destroy());
 

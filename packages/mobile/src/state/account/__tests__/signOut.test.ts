@@ -7,6 +7,7 @@ import {
     startStore,
     stubRecovery,
 } from '../../../../test/accountFixtures';
+import { buildSingleGameCareer, SCHEDULED_GAME } from '../../../../test/singleGameCareer';
 import { TestPhone } from '../../../../test/TestPhone';
 import { OfflineError } from '../../../services/api';
 import { selectGames } from '../../records';
@@ -113,6 +114,25 @@ describe('the device credential of an account with an email', () => {
         await store.dispatch(signOut());
 
         await expect(store.dispatch(signIn())).resolves.toBe('chooseProfile');
+    });
+});
+
+describe('reminders', () => {
+    it.each([
+        ['sign-out', signOut],
+        ['account deletion', deleteAccount],
+    ])('are cancelled by %s', async (_description, endSession) => {
+        const { store, user } = await startSignedInStore(phone);
+        const startAt = new Date(Date.now() + 48 * 3_600_000).toISOString();
+        phone.server.seedRecords(user.id, buildSingleGameCareer(user.id, [], { ...SCHEDULED_GAME, startAt }));
+        await store.dispatch(syncNow());
+        await jest.advanceTimersByTimeAsync(1000);
+        expect(phone.push.scheduledReminders.size).toBe(1);
+
+        await store.dispatch(endSession());
+        await jest.advanceTimersByTimeAsync(1000);
+
+        expect(phone.push.scheduledReminders.size).toBe(0);
     });
 });
 
