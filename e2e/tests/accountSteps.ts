@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { expect, MAIL_DIRECTORY, pressButton } from '../support';
+
+const readMailNames = new Set<string>();
+
+/** Mail limits apply per recipient, so each test has its own address. */
+export function createEmailAddress() {
+    return `parent.${randomUUID().slice(0, 8)}@example.com`;
+}
+
+/** Waits for an unread mail to `email` and returns its code. */
+export async function readEmailCode(email: string) {
+    const readMail = (name: string) => readFileSync(path.join(MAIL_DIRECTORY, name), 'utf8');
+    const findMailName = () =>
+        (existsSync(MAIL_DIRECTORY) ? readdirSync(MAIL_DIRECTORY) : []).find(
+            (name) => !readMailNames.has(name) && readMail(name).includes(`To: ${email}`)
+        );
+
+    await expect.poll(findMailName).toBeDefined();
+    const mailName = findMailName()!;
+    readMailNames.add(mailName);
+    return /^\d{6}$/m.exec(readMail(mailName))![0];
+}
+
+/** Screens below the top of the stack stay in the document. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+    return page.getByText(text).filter({ visible: true });
+}
+
+/** Completes the profile step, which must be open. */
+export async function createGoaltender(page: Page, displayName: string) {
+    await page.getByRole('radio', { name: /^Goaltender/ }).click();
+    await page.getByLabel('Goaltender’s first name or nickname').fill(displayName);
+    await pressButton(page, 'Create profile');
+    await expect(page.getByRole('heading', { name: `Hi, ${displayName}` })).toBeVisible();
+}
+
+export async function submitEmail(page: Page, email: string) {
+    await page.getByRole('textbox').fill(email);
+    await pressButton(page, 'Send code');
+}
+
+/** Starts and ends on Home. */
+export async function addRecoveryEmail(page: Page, email: string) {
+    await pressButton(page, 'Settings');
+    await pressButton(page, /^Recovery email/);
+    await submitEmail(page, email);
+    await page.getByLabel('6-digit code').fill(await readEmailCode(email));
+    await pressButton(page, 'Save email');
+    await page.waitForURL('/settings');
+    await pressButton(page, 'Back');
+}
+
+export async function openRecovery(page: Page) {
+    await page.goto('/');
+    await pressButton(page, 'Sign in');
+    await pressButton(page, 'I already have an account');
+}
+
+export async function submitRecoveryCode(page: Page, email: string) {
+    await page.getByLabel('6-digit code').fill(await readEmailCode(email));
+    await pressButton(page, 'Restore profile');
+}
+
+/** Restores the only goaltender that uses `email` on a signed-out page, and ends on Home. */
+export async function restoreProfile(page: Page, email: string) {
+    await openRecovery(page);
+    await submitEmail(page, email);
+    await submitRecoveryCode(page, email);
+    await pressButton(page, 'Continue');
+    await page.waitForURL('/home');
+}
