@@ -56,7 +56,9 @@ export function addSyncListeners(startListening: AppStartListening): void {
         effect: async ({ payload: { userId, ownerId, retryAfterMs } }, { delay, dispatch, getState }) => {
             const scope = { userId, ownerId };
             const status = selectSyncStatus(getState(), scope);
-            await delay(clamp(retryAfterMs ?? 0, calculateBackoffMs(status?.failureCount ?? 1), MAX_RETRY_AFTER_MS));
+            // A sync that was requested while the failed request hung, such as on reconnection, gets the shortest delay.
+            const failureCount = !status || status.isRerunRequested ? 1 : status.failureCount;
+            await delay(clamp(retryAfterMs ?? 0, calculateBackoffMs(failureCount), MAX_RETRY_AFTER_MS));
             // A different status means that another attempt has started since, or that the cache is no longer synced.
             if (selectSyncStatus(getState(), scope) === status) {
                 dispatch(retryDelayElapsed(scope));

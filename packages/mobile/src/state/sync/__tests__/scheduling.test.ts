@@ -112,6 +112,22 @@ describe('retries', () => {
         expect(phone.serverGames).toMatchObject([{ shots: 1 }]);
     });
 
+    it('skip the long delay when the connection returned while a request hung', async () => {
+        const { phone } = await startPhoneWithPendingShot();
+        phone.foreground.setValue(false);
+        phone.goOffline();
+        await jest.advanceTimersByTimeAsync(10 * 60_000);
+        phone.network.goOnline();
+        const hold = phone.network.holdNextRequest('POST /sync');
+        await phone.sync();
+        phone.connectivity.setValue(true);
+
+        hold.triggerTimeout();
+        await jest.advanceTimersByTimeAsync(2_000);
+
+        expect(phone.serverGames).toMatchObject([{ shots: 1 }]);
+    });
+
     it('wait for Retry-After, even when there are new changes', async () => {
         const { phone, gameId } = await startPhoneWithPendingShot();
         phone.network.failNextRequest('POST /sync', { status: 429, code: 'throttled', retryAfterSeconds: 120 });
