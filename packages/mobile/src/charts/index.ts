@@ -1,5 +1,5 @@
 export * from './captions';
-export * from './heatMapLabel';
+export * from './heatMapCell';
 export * from './rinkPalette';
 export * from './totalsTable';
 export * from './trendLayout';

@@ -10,7 +10,7 @@ import {
 } from '@creasebook/shared';
 
 import { html, type Markup } from './markup';
-import { describeOmittedShots, getCellLabelAttributes, getRinkPalette } from '../charts';
+import { CELL_CORNER_RADIUS, CELL_LABEL_HALO_WIDTH, describeOmittedShots, getCellLabelAttributes, getRinkPalette } from '../charts';
 import { lightColors as colors } from '../styles/colors';
 
 function renderMarking({ path, fill, stroke, strokeWidth = 0 }: RinkMarking): Markup {
@@ -25,7 +25,14 @@ function renderMarking({ path, fill, stroke, strokeWidth = 0 }: RinkMarking): Ma
 
 function renderCellFill({ bounds, level }: HeatMapCell): Markup {
     const { x, y, width, height } = bounds;
-    return html`<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="1.2" fill="${colors.heatScale[level]?.fill}" />`;
+    return html`<rect
+        x="${x}"
+        y="${y}"
+        width="${width}"
+        height="${height}"
+        rx="${CELL_CORNER_RADIUS}"
+        fill="${colors.heatScale[level]?.fill}"
+    />`;
 }
 
 function renderCellCount(cell: HeatMapCell): Markup {
@@ -54,7 +61,7 @@ export function renderHeatMapSection(games: readonly GameWithShots[]): Markup {
             <g clip-path="url(#boards)">${heatMap.cells.map(renderCellFill)}</g>
             ${END_MARKINGS.map(renderMarking)}
             <path d="${RINK_OUTLINE_PATH}" fill="none" stroke="${colors.boards}" />
-            <g text-anchor="middle" paint-order="stroke" stroke-width="1.6" stroke-linejoin="round">
+            <g text-anchor="middle" paint-order="stroke" stroke-width="${CELL_LABEL_HALO_WIDTH}" stroke-linejoin="round">
                 ${heatMap.cells.map(renderCellCount)}
             </g>
         </svg>

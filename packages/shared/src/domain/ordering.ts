@@ -11,19 +11,17 @@ function compareStrings(first: string, second: string): number {
 }
 
 /** Timestamps differ in offset and precision, so they cannot be compared as strings. */
-function compareTimestamps(first: string, second: string): number {
-    return Date.parse(first) - Date.parse(second);
-}
-
 function compareCreationOrder(first: OrderedShot, second: OrderedShot): number {
-    return compareTimestamps(first.createdAt, second.createdAt) || compareStrings(first.id, second.id);
+    return Date.parse(first.createdAt) - Date.parse(second.createdAt) || compareStrings(first.id, second.id);
 }
 
 /** Returns a copy ordered by `startAt`, then `id`: oldest first. */
 export function sortGames<T extends OrderedGame>(games: readonly T[]): T[] {
-    return [...games].sort(
-        (first, second) => compareTimestamps(first.startAt, second.startAt) || compareStrings(first.id, second.id)
-    );
+    // This runs after every recorded shot, so each startAt is parsed once instead of in every comparison.
+    return games
+        .map((game) => ({ game, startTimeMs: Date.parse(game.startAt) }))
+        .sort((first, second) => first.startTimeMs - second.startTimeMs || compareStrings(first.game.id, second.game.id))
+        .map(({ game }) => game);
 }
 
 /** Returns a copy ordered by `period`, then `createdAt`, then `id`. */

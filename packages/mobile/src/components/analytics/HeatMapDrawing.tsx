@@ -2,7 +2,7 @@ import type { HeatMapCell, RinkView } from '@creasebook/shared';
 import { Fragment, memo, type ReactElement } from 'react';
 import { Rect, Text } from 'react-native-svg';
 
-import { getCellLabelAttributes } from '../../charts';
+import { CELL_CORNER_RADIUS, CELL_LABEL_HALO_WIDTH, getCellLabelAttributes } from '../../charts';
 import { useAppTheme } from '../../styles';
 import { RinkDrawing } from '../rink';
 
@@ -18,7 +18,7 @@ export const HeatMapDrawing = memo(function HeatMapDrawing({ cells, view, showCo
     function renderCount(cell: HeatMapCell): ReactElement {
         const attributes = getCellLabelAttributes(cell);
         const heatColors = heatScale[cell.level];
-        // The first copy is a halo in the cell's colour, which hides the rink markings behind the digits.
+        // react-native-svg has no paint-order, so the halo is a separate copy below the digits.
         return (
             <Fragment key={cell.index}>
                 <Text
@@ -26,7 +26,7 @@ export const HeatMapDrawing = memo(function HeatMapDrawing({ cells, view, showCo
                     textAnchor="middle"
                     fill={heatColors?.fill}
                     stroke={heatColors?.fill}
-                    strokeWidth={1.6}
+                    strokeWidth={CELL_LABEL_HALO_WIDTH}
                     strokeLinejoin="round"
                 >
                     {cell.count}
@@ -38,7 +38,9 @@ export const HeatMapDrawing = memo(function HeatMapDrawing({ cells, view, showCo
         );
     }
 
-    const cellFills = cells.map((cell) => <Rect key={cell.index} {...cell.bounds} rx={1.2} fill={heatScale[cell.level]?.fill} />);
+    const cellFills = cells.map((cell) => (
+        <Rect key={cell.index} {...cell.bounds} rx={CELL_CORNER_RADIUS} fill={heatScale[cell.level]?.fill} />
+    ));
     return (
         <RinkDrawing view={view} underlay={cellFills}>
             {showCounts && cells.map(renderCount)}

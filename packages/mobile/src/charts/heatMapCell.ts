@@ -9,6 +9,10 @@ interface LabelAttributes {
     fontFamily: string;
 }
 
+export const CELL_CORNER_RADIUS = 1.2;
+/** The stroke around a count, in the cell's colour, that hides the rink markings behind the digits. */
+export const CELL_LABEL_HALO_WIDTH = 2.2;
+
 /** Half the digit height as a fraction of the font size. Shifting the baseline by it centres the label on every platform. */
 const BASELINE_OFFSET_RATIO = 0.35;
 
