@@ -1,5 +1,5 @@
 import type { GameWithShots, User } from '@creasebook/shared';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -17,8 +17,14 @@ export interface GameScreenProps {
     isOwner: boolean;
 }
 
+interface GameRouteProps {
+    content: ComponentType<GameScreenProps>;
+    /** Redirects a scheduled game to its page. */
+    requiresStartedGame?: boolean;
+}
+
 /** Renders `content` for the game that the route's `id` names, or the screen that explains why there is none. */
-export function GameRoute({ content: Content }: { content: ComponentType<GameScreenProps> }): ReactElement {
+export function GameRoute({ content: Content, requiresStartedGame }: GameRouteProps): ReactElement {
     const { id: gameId } = useLocalSearchParams<{ id: string }>();
     const user = useCurrentUser();
     const cachedOwnerId = useAppSelector((state) => selectOwnerIdOfGame(state, gameId));
@@ -30,6 +36,9 @@ export function GameRoute({ content: Content }: { content: ComponentType<GameScr
     const goaltender = useAppSelector((state) => selectGoaltender(state, ownerId));
     const isDownloaded = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'complete');
 
+    if (requiresStartedGame && game?.status === 'scheduled') {
+        return <Redirect href={`/game/${game.id}`} />;
+    }
     if (game && goaltender) {
         return <Content key={game.id} game={game} goaltender={goaltender} isOwner={isOwner} />;
     }

@@ -1,5 +1,4 @@
 import { getCurrentPeriod, isGameStale, type Period } from '@creasebook/shared';
-import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,10 +27,6 @@ function FollowGame({ game, goaltender }: GameScreenProps): ReactElement {
     const isStale = isGameStale(game, now);
     useLiveGamePolling(game.ownerId, game.status === 'live');
     useScreenWakeLock();
-
-    if (game.status === 'scheduled') {
-        return <Redirect href={`/game/${game.id}`} />;
-    }
 
     const header = (
         <ScreenHeader
@@ -68,7 +63,7 @@ function FollowGame({ game, goaltender }: GameScreenProps): ReactElement {
 
 /** The read-only Live Rink. */
 export function FollowGameScreen(): ReactElement {
-    return <GameRoute content={FollowGame} />;
+    return <GameRoute requiresStartedGame content={FollowGame} />;
 }
 
 const styles = StyleSheet.create({

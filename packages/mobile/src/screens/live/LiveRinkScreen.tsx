@@ -1,5 +1,4 @@
 import { getNextShotNumber } from '@creasebook/shared';
-import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ScreenHeader } from '../../components/layout';
@@ -28,10 +27,6 @@ function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
     const { period, pendingLocation, promptedGoal, editedShot, isQuickSaveEnabled } = logging;
     const isHintVisible = game.shots === 0 && !pendingLocation && !isQuickSaveEnabled;
     useScreenWakeLock();
-
-    if (game.status === 'scheduled') {
-        return <Redirect href={`/game/${game.id}`} />;
-    }
 
     const header = (
         <ScreenHeader
@@ -105,5 +100,5 @@ function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
 
 /** Logs a live game's shots, and edits those of a final game. */
 export function LiveRinkScreen(): ReactElement {
-    return <GameRoute content={LiveRink} />;
+    return <GameRoute requiresStartedGame content={LiveRink} />;
 }
