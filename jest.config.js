@@ -23,7 +23,11 @@ function createNativeProject(platform) {
         testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
         transform: { '\\.mjs$': babelTransform },
         transformIgnorePatterns,
-        setupFilesAfterEnv: ['<rootDir>/test/setup/mockNativeModules.ts', '<rootDir>/test/setup/failOnConsoleOutput.ts'],
+        setupFilesAfterEnv: [
+            '<rootDir>/test/setup/mockNativeModules.ts',
+            '<rootDir>/test/setup/setPhoneDimensions.ts',
+            '<rootDir>/test/setup/failOnConsoleOutput.ts',
+        ],
     };
 }
 
