@@ -14,8 +14,9 @@ interface ExportOptions {
     signal: AbortSignal;
 }
 
-const POLL_INTERVAL_MS = 1000;
-const MAX_POLL_COUNT = 120;
+/** The delay grows by one step per poll, so a small export is fetched at once and polling ends after about two minutes. */
+const POLL_DELAY_STEP_MS = 250;
+const MAX_POLL_COUNT = 30;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** Returns the export once its status is no longer `pending`, `signal` is aborted, or MAX_POLL_COUNT is reached. */
@@ -23,7 +24,7 @@ function buildExport(userId: string, signal: AbortSignal): AppThunk<Promise<Expo
     return async (dispatch) => {
         let exportJob = await dispatch(requestApi<Export>(userId, { method: 'POST', url: '/exports' }));
         for (let pollCount = 0; exportJob.status === 'pending' && pollCount < MAX_POLL_COUNT && !signal.aborted; pollCount++) {
-            await delay(POLL_INTERVAL_MS);
+            await delay((pollCount + 1) * POLL_DELAY_STEP_MS);
             exportJob = await dispatch(requestApi<Export>(userId, { url: `/exports/${exportJob.id}` }));
         }
         return exportJob;

@@ -59,7 +59,7 @@ const sessionSlice = createSlice({
             }
             state.lastSignOutByUserId = { [userId]: { reason, isRecoverable: hasEmail && reason !== 'deleted' } };
         },
-        /** The keychain outlives a reinstall on iOS, so it can hold accounts that the stored session does not list. */
+        /** The keychain outlives a reinstall on iOS, so it can hold accounts that have no stored profile. */
         profilesDiscovered(state, action: PayloadAction<{ users: User[] }>) {
             for (const user of action.payload.users) {
                 state.profilesByUserId[user.id] ??= { user, pendingEdits: {}, sessionId: null, isCurrent: false };

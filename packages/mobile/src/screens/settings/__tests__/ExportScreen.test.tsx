@@ -65,7 +65,7 @@ describe('Export', () => {
 
     it.each([
         ['fails', ['failed']],
-        ['is still pending after two minutes', range(120).map(() => 'pending')],
+        ['is still pending after two minutes', range(30).map(() => 'pending')],
     ])('shows an error when the build %s', async (_description, polledStatuses) => {
         stubExport(polledStatuses);
 
