@@ -120,6 +120,19 @@ test('replacing the email and removing a phone', async ({ page, openPhone }) => 
     await captureState(secondPhone, 'sign-in-revoked', 'This phone lost access to a profile');
 });
 
+test('signing out with an email and unsynced changes', async ({ page }) => {
+    await signIn(page, await createAccount());
+    await addRecoveryEmail(page, createEmailAddress());
+    await page.route(`${API_URL}/sync`, (route) => route.abort());
+    await openRoute(page, '/season/new');
+    await pressButton(page, 'Save season');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Settings');
+    await pressButton(page, 'Sign out');
+    await pressButton(page, 'Sign out now');
+    await captureState(page, 'sign-out-unsynced', 'Sign out anyway');
+});
+
 test('export and deletion', async ({ page }) => {
     await signIn(page, await createAccountWithCareer({ gameCount: 34 }));
     await openRoute(page, '/settings/delete');

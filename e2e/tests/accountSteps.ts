@@ -6,25 +6,28 @@ import type { Page } from '@playwright/test';
 
 import { expect, MAIL_DIRECTORY, pressButton } from '../support';
 
-const readMailNames = new Set<string>();
+const MAIL_SEPARATOR = '-'.repeat(79);
+
+const consumedMails = new Set<string>();
 
 /** Mail limits apply per recipient, so each test has its own address. */
 export function createEmailAddress() {
     return `parent.${randomUUID().slice(0, 8)}@example.com`;
 }
 
+/** Django's file backend can append several mails to one file. */
+function listMails() {
+    const fileNames = existsSync(MAIL_DIRECTORY) ? readdirSync(MAIL_DIRECTORY) : [];
+    return fileNames.flatMap((fileName) => readFileSync(path.join(MAIL_DIRECTORY, fileName), 'utf8').split(MAIL_SEPARATOR));
+}
+
 /** Waits for an unread mail to `email` and returns its code. */
 export async function readEmailCode(email: string) {
-    const readMail = (name: string) => readFileSync(path.join(MAIL_DIRECTORY, name), 'utf8');
-    const findMailName = () =>
-        (existsSync(MAIL_DIRECTORY) ? readdirSync(MAIL_DIRECTORY) : []).find(
-            (name) => !readMailNames.has(name) && readMail(name).includes(`To: ${email}`)
-        );
-
-    await expect.poll(findMailName).toBeDefined();
-    const mailName = findMailName()!;
-    readMailNames.add(mailName);
-    return /^\d{6}$/m.exec(readMail(mailName))![0];
+    const findMail = () => listMails().find((mail) => mail.includes(`To: ${email}`) && !consumedMails.has(mail));
+    await expect.poll(findMail).toBeDefined();
+    const mail = findMail()!;
+    consumedMails.add(mail);
+    return /^\d{6}$/m.exec(mail)![0];
 }
 
 /** Screens below the top of the stack stay in the document. */
