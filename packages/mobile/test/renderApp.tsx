@@ -1,7 +1,9 @@
 import path from 'node:path';
 
+import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { DependencyProvider } from '../src/DependencyProvider';
 import { FakeDateTimeDialog } from './fakes/FakeDateTimeDialog';
@@ -84,4 +86,17 @@ export async function enterText(label: string | RegExp, text: string) {
 export async function pickDateTime(label: string, localDateTime: string) {
     await pressButton(new RegExp(`^${label}: `));
     await enterText('Date and time dialog', localDateTime);
+}
+
+/** Chooses an option of the Select named `label`. */
+export async function chooseOption(label: string, optionLabel: string) {
+    if (Platform.OS === 'ios') {
+        await pressButton(new RegExp(`^${label}: `));
+    }
+    const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.prompt === label);
+    fireEvent(picker, 'valueChange', picker.props.children.find(({ props }) => props.label === optionLabel).props.value);
+    await advanceTime();
+    if (Platform.OS === 'ios') {
+        await pressButton('Done');
+    }
 }

@@ -28,7 +28,7 @@ export function formatTime(date: DateInput): string {
     return moment(date).format('h:mm A');
 }
 
-/** "Today, 4:30 PM", "Sunday, 9:00 AM" within the next week, otherwise "Sat, Jan 30, 9:00 AM". */
+/** "Today, 4:30 PM", "Sunday, 9:00 AM" within the next week, otherwise "Sat, Jan 30, 9:00 AM", with the year if a year or more away. */
 export function formatRelativeDateTime(date: DateInput, now: DateInput): string {
     const day = moment(date).calendar(now, {
         sameDay: '[Today]',
@@ -36,7 +36,7 @@ export function formatRelativeDateTime(date: DateInput, now: DateInput): string 
         nextWeek: 'dddd',
         lastDay: '[Yesterday]',
         lastWeek: 'ddd, MMM D',
-        sameElse: 'ddd, MMM D',
+        sameElse: moment(date).diff(now, 'years') === 0 ? 'ddd, MMM D' : 'MMM D, YYYY',
     });
     return `${day}, ${formatTime(date)}`;
 }

@@ -22,7 +22,8 @@ const SLIDE_DURATION_MS = 160;
 export function BottomSheet({ title, onDismiss, dismissLabel = 'Close', footer, children }: BottomSheetProps): ReactElement {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
-    const maxHeight = useWindowDimensions().height - insets.top - spacing.xxl;
+    const { width, height } = useWindowDimensions();
+    const maxHeight = height - insets.top - spacing.xxl;
     const isReducedMotion = useReducedMotion();
     const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
@@ -42,7 +43,8 @@ export function BottomSheet({ title, onDismiss, dismissLabel = 'Close', footer, 
                 onDismiss={onDismiss}
                 overlayAccessibilityLabel="Dismiss"
                 style={styles.modal}
-                contentContainerStyle={styles.container}
+                // On iOS, Paper applies width and maxWidth to different views, so the width is calculated here.
+                contentContainerStyle={{ width: Math.min(width, MAX_CONTENT_WIDTH) }}
             >
                 <Animated.View
                     role="dialog"
@@ -70,7 +72,6 @@ export function BottomSheet({ title, onDismiss, dismissLabel = 'Close', footer, 
 
 const styles = StyleSheet.create({
     modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
-    container: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
     sheet: { gap: spacing.md, padding: spacing.lg, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
     content: { gap: spacing.md },
 });

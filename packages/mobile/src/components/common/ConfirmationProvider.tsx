@@ -11,6 +11,8 @@ interface ConfirmationRequest extends ConfirmationOptions {
     resolve: (isConfirmed: boolean) => void;
 }
 
+const MAX_DIALOG_WIDTH = 400;
+
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactElement {
     const [request, setRequest] = useState<ConfirmationRequest | null>(null);
 
@@ -41,9 +43,11 @@ function ConfirmationDialog({
     onClose: (isConfirmed: boolean) => void;
 }): ReactElement {
     const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = options;
-    const { height } = useWindowDimensions();
+    const { width, height } = useWindowDimensions();
+    // On iOS, Paper applies width and maxWidth to different views, so the width is calculated here.
+    const dialogWidth = Math.min(width - 2 * spacing.xl, MAX_DIALOG_WIDTH);
     return (
-        <Dialog visible onDismiss={() => onClose(false)} style={styles.dialog}>
+        <Dialog visible onDismiss={() => onClose(false)} style={[styles.dialog, { width: dialogWidth }]}>
             <ScrollView
                 role="alertdialog"
                 aria-label={title}
@@ -69,7 +73,7 @@ function ConfirmationDialog({
 }
 
 const styles = StyleSheet.create({
-    dialog: { alignSelf: 'center', width: '88%', maxWidth: 400, borderRadius: radius.sheet },
+    dialog: { alignSelf: 'center', borderRadius: radius.sheet },
     content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
     actions: { marginTop: spacing.md, gap: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SecondaryText } from './Typography';
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { spacing, useAppTheme } from '../../styles';
 
 export interface FieldProps {
@@ -16,12 +17,13 @@ export interface FieldProps {
 /** The label, error and hint around a form control. */
 export function Field({ label, error, hint, style, children }: PropsWithChildren<FieldProps>): ReactElement {
     const { colors } = useAppTheme();
+    useErrorAnnouncement(error);
     return (
         <View style={[styles.field, style]}>
             <Text variant="labelLarge">{label}</Text>
             {children}
             {error ? (
-                <SecondaryText role="alert" aria-live="polite" color={colors.error}>
+                <SecondaryText role="alert" accessibilityLiveRegion="polite" color={colors.error}>
                     {error}
                 </SecondaryText>
             ) : null}

@@ -9,7 +9,7 @@ export function LoadingState({ message }: { message: string }): ReactElement {
     return (
         <View style={styles.container}>
             <ActivityIndicator size="large" color={colors.primary} aria-hidden />
-            <SecondaryText variant="bodyLarge" aria-live="polite" style={styles.message}>
+            <SecondaryText variant="bodyLarge" accessibilityLiveRegion="polite" style={styles.message}>
                 {message}
             </SecondaryText>
         </View>

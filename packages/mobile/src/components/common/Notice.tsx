@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Icon, type IconName } from './Icon';
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { radius, spacing, useAppTheme } from '../../styles';
 
 interface NoticeProps {
@@ -23,6 +24,7 @@ export function Notice({ tone = 'info', icon, title, message, children }: Notice
         warning: { backgroundColor: colors.accentContainer, color: colors.onAccentContainer },
         error: { backgroundColor: colors.errorContainer, color: colors.onErrorContainer },
     }[tone];
+    useErrorAnnouncement(tone === 'error' ? message : undefined);
 
     return (
         <View role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={[styles.notice, { backgroundColor }]}>

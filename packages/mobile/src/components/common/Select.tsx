@@ -82,5 +82,6 @@ export function SelectField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-    transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+    // TalkBack skips a view whose opacity is 0.
+    transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
 });

@@ -12,5 +12,7 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
-    return <ListRow {...rowProps} trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} />} />;
+    return (
+        <ListRow {...rowProps} trailing={<Switch accessibilityLabel={rowProps.title} value={value} onValueChange={onChange} />} />
+    );
 }

@@ -16,6 +16,7 @@ describe('formatRelativeDateTime', () => {
         ['2027-01-10T09:00', 'Tomorrow, 9:00 AM'],
         ['2027-01-13T09:00', 'Wednesday, 9:00 AM'],
         ['2027-01-16T09:00', 'Sat, Jan 16, 9:00 AM'],
+        ['2028-01-16T09:00', 'Jan 16, 2028, 9:00 AM'],
         ['2027-01-05T09:00', 'Tue, Jan 5, 9:00 AM'],
     ])('formats %s as "%s" on January 9', (date, expected) => {
         expect(formatRelativeDateTime(date, '2027-01-09T12:00')).toBe(expected);
