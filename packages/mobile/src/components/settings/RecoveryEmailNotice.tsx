@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useAppSelector } from '../../state/hooks';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectFinalGames } from '../../state/records';
 import { AppButton, Notice } from '../common';
 
@@ -31,6 +31,6 @@ export function RecoveryEmailNotice(): ReactElement | null {
 /** The notice on Home, where it appears from the first final game on. */
 export function RecoveryEmailCard(): ReactElement | null {
     const userId = useCurrentUser().id;
-    const hasFinalGame = useAppSelector((state) => selectFinalGames(state, userId).length > 0);
+    const hasFinalGame = useFocusedSelector((state) => selectFinalGames(state, userId).length > 0);
     return hasFinalGame ? <RecoveryEmailNotice /> : null;
 }
