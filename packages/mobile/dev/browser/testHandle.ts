@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Services } from '../../src/services/types';
+import { flushStorage } from '../../src/state/persistence';
 import { signInWithSecret } from '../../src/state/session';
 import { syncNow } from '../../src/state/sync';
 import type { AppStore } from '../../src/state/types';
@@ -11,7 +12,7 @@ export interface TestHandle {
     store: AppStore;
     services: Services & { push: FakePushService };
     router: typeof router;
-    /** Resolves once the account's records have been downloaded. */
+    /** Resolves once the account's records have been downloaded and stored. */
     signIn(deviceSecret: string): Promise<void>;
 }
 
@@ -25,6 +26,7 @@ export function exposeTestHandle(store: AppStore, services: TestHandle['services
     async function signIn(deviceSecret: string): Promise<void> {
         await store.dispatch(signInWithSecret(deviceSecret));
         await store.dispatch(syncNow());
+        await store.dispatch(flushStorage());
     }
     window.creasebook = { store, services, router, signIn };
 }
