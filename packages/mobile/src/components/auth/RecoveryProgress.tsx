@@ -2,6 +2,7 @@ import type { User } from '@creasebook/shared';
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../formatting';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAppSelector } from '../../state/hooks';
 import { selectGames, selectSeasons } from '../../state/records';
 import { selectFirstDownloadStatus } from '../../state/sync';
@@ -18,6 +19,7 @@ export function RecoveryProgress({ user, onContinue }: RecoveryProgressProps): R
     const isComplete = useAppSelector((state) => selectFirstDownloadStatus(state, user.id) === 'complete');
     const seasonCount = useAppSelector((state) => selectSeasons(state, user.id).length);
     const gameCount = useAppSelector((state) => selectGames(state, user.id).length);
+    useAndroidBackButton(onContinue);
 
     if (!isComplete) {
         return (

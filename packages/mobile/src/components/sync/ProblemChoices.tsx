@@ -39,7 +39,7 @@ export function ProblemChoices({ problem }: { problem: SyncProblem }): ReactElem
         return (
             <ButtonRow>
                 <AppButton compact variant="text" label="Dismiss" onPress={() => dispatch(clearProblem(record.id))} />
-                <AppButton compact label={`Open ${recordType}`} onPress={() => router.push(`/${recordType}/${record.id}`)} />
+                <AppButton compact label={`Open ${recordType}`} onPress={() => router.navigate(`/${recordType}/${record.id}`)} />
             </ButtonRow>
         );
     }
@@ -48,7 +48,7 @@ export function ProblemChoices({ problem }: { problem: SyncProblem }): ReactElem
             <ButtonRow>
                 {discardButton}
                 <AppButton compact variant="text" label="Try again" onPress={() => dispatch(clearProblem(record.id))} />
-                <AppButton compact icon="pencil-outline" label="Fix" onPress={() => router.push(getFixPath(problem))} />
+                <AppButton compact icon="pencil-outline" label="Fix" onPress={() => router.navigate(getFixPath(problem))} />
             </ButtonRow>
         );
     }
@@ -69,7 +69,7 @@ function KeepGameForm({ game, children }: PropsWithChildren<{ game: Game }>): Re
         return (
             <ButtonRow>
                 {children}
-                <AppButton compact label="Create a season" onPress={() => router.push('/season/new')} />
+                <AppButton compact label="Create a season" onPress={() => router.navigate('/season/new')} />
             </ButtonRow>
         );
     }

@@ -26,7 +26,7 @@ export function RejectionNotice(): ReactElement | null {
                     : 'Nothing is lost. Choose what to do with each one.'
             }
         >
-            <AppButton compact label="Review" onPress={() => router.push('/sync-problems')} />
+            <AppButton compact label="Review" onPress={() => router.navigate('/sync-problems')} />
         </Notice>
     );
 }

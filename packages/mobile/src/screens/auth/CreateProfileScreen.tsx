@@ -33,7 +33,6 @@ export function CreateProfileScreen(): ReactElement {
             subtitle="No password or email needed"
             footer={
                 <>
-                    {' '}
                     <RequestErrorNotice
                         error={request.error}
                         offlineMessage="Creating a profile needs a connection. Connect and try again."

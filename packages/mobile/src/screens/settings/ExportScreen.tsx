@@ -44,7 +44,7 @@ export function ExportScreen(): ReactElement {
         <>
             {isSubmitting && (
                 <>
-                    <SecondaryText aria-live="polite">{STAGES[stage].message}</SecondaryText>
+                    <SecondaryText accessibilityLiveRegion="polite">{STAGES[stage].message}</SecondaryText>
                     <ProgressBar label="Export progress" progress={STAGES[stage].progress} />
                 </>
             )}

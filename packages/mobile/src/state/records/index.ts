@@ -28,5 +28,6 @@ export {
     pageReceived,
     recordsLoaded,
     recordsReducer,
+    shotsChanged,
 } from './slice';
 export type { ChangePage, GameEnding, GameFields, SeasonFields, ShotFields, UploadBatch } from './types';
