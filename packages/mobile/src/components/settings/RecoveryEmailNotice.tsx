@@ -31,6 +31,6 @@ export function RecoveryEmailNotice(): ReactElement | null {
 /** The notice on Home, where it appears from the first final game on. */
 export function RecoveryEmailCard(): ReactElement | null {
     const userId = useCurrentUser().id;
-    const hasFinalGame = useFocusedSelector((state) => selectFinalGames(state, userId).length > 0);
-    return hasFinalGame ? <RecoveryEmailNotice /> : null;
+    const finalGames = useFocusedSelector((state) => selectFinalGames(state, userId));
+    return finalGames.length > 0 ? <RecoveryEmailNotice /> : null;
 }
