@@ -7,7 +7,8 @@ import { captureRef } from 'react-native-view-shot';
 import { embedFigureFont, getFigureFontAsset } from './figureFont';
 import type { ShareService } from './types';
 
-const US_LETTER_POINTS = { width: 612, height: 792 };
+/** US Letter, in points. Without `textZoom`, Android applies the system's font scale to the page. */
+const PAGE_OPTIONS = { width: 612, height: 792, textZoom: 100 };
 
 function getSharedFilesDirectory(): Directory {
     const directory = new Directory(Paths.cache, 'shared');
@@ -47,7 +48,7 @@ export const systemShareService: ShareService = {
         // The iOS print renderer cannot load local files, so the font is inlined.
         const font = await getFigureFontAsset().downloadAsync();
         const fontUrl = `data:font/ttf;base64,${await new File(font.localUri ?? font.uri).base64()}`;
-        const { uri } = await printToFileAsync({ html: embedFigureFont(html, fontUrl), ...US_LETTER_POINTS });
+        const { uri } = await printToFileAsync({ html: embedFigureFont(html, fontUrl), ...PAGE_OPTIONS });
         await writeAndShareFile(fileName, 'application/pdf', (file) => new File(uri).move(file, { overwrite: true }));
     },
 
