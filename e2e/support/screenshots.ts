@@ -41,10 +41,17 @@ async function waitForLayout(page: Page) {
     });
 }
 
+/** Select's picker is a transparent overlay. The button under it draws the text whose contrast matters. */
+function isTransparentPicker(ruleId: string, html: string) {
+    return ruleId === 'color-contrast' && html.startsWith('<select');
+}
+
 async function checkAccessibility(page: Page, description: string) {
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(ACCESSIBILITY_RULES).analyze();
     const failures = violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(-160)}`)
+        nodes
+            .filter((node) => !isTransparentPicker(id, node.html))
+            .map((node) => `${id}: ${node.failureSummary} ${node.html.slice(-160)}`)
     );
     expect.soft(failures, description).toEqual([]);
 }

@@ -7,7 +7,7 @@ import { captureRef } from 'react-native-view-shot';
 import { embedFigureFont, getFigureFontAsset } from './figureFont';
 import type { ShareService } from './types';
 
-/** US Letter, in points. Without `textZoom`, Android applies the system's font scale to the page. */
+/** US Letter, in points. expo-print sets the Android WebView's text zoom only when `textZoom` is given. */
 const PAGE_OPTIONS = { width: 612, height: 792, textZoom: 100 };
 
 function getSharedFilesDirectory(): Directory {
