@@ -1,15 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import type { GameWithShots, ShotEvent, User } from '@creasebook/shared';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, renderApp } from './renderApp';
-import { buildSingleGameCareer } from './singleGameCareer';
+import { buildSingleGameCareer, LIVE_GAME } from './singleGameCareer';
 import { TestPhone } from './TestPhone';
+import { buildShot } from '../../shared/src/__tests__/builders';
 import { selectGame } from '../src/state/records';
 
 interface GameOptions extends Partial<GameWithShots> {
-    shotEvents?: ShotEvent[];
     catchingHand?: User['catchingHand'];
-    /** Signs in as a linked viewer in place of the owner. */
+    /** Signs in as a linked viewer instead of the owner. */
     isViewer?: boolean;
 }
 
@@ -32,7 +34,20 @@ export async function renderGameScreen(subpath: string, options: GameOptions = {
     const url = `/game/${gameId}${subpath}`;
     const app = await renderApp(phone, { deviceSecret: (isViewer ? viewer : owner).deviceSecret, url });
     layOutRinks();
-    return { ...app, phone, owner, link, gameId, url, getGame: () => selectGame(app.store.getState(), owner.user.id, gameId)! };
+
+    const getGame = () => selectGame(app.store.getState(), owner.user.id, gameId)!;
+
+    async function recordShotOnServer(fields: Partial<ShotEvent> = {}) {
+        const shot = buildShot({ id: randomUUID(), gameId, createdAt: new Date(Date.now() + 1_000).toISOString(), ...fields });
+        await act(async () => phone.server.seedRecords(owner.user.id, { shots: [shot] }));
+        await advanceTime();
+    }
+
+    return { ...app, phone, owner, link, gameId, url, getGame, recordShotOnServer };
+}
+
+export function renderLiveRink(options: GameOptions = {}) {
+    return renderGameScreen('/live', { ...LIVE_GAME, ...options });
 }
 
 /** The test renderer computes no layout, so each rink is given its size. */

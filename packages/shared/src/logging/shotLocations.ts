@@ -25,7 +25,7 @@ export const RINK_AREA_LOCATIONS: Record<RinkArea, RinkLocation> = {
     left_point: convertFeetToLocation({ x: 17, y: 132 }),
     right_point: convertFeetToLocation({ x: 68, y: 132 }),
     behind_net: convertFeetToLocation({ x: 42.5, y: 196 }),
-    neutral_zone: convertFeetToLocation({ x: 42.5, y: 112 }),
+    neutral_zone: convertFeetToLocation({ x: 42.5, y: 121 }),
 };
 
 function calculateDistanceFeet(first: RinkLocation, second: RinkLocation): number {

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { GameScreenProps } from './GameRoute';
 import { type ShotDraft, ShotForm } from './ShotForm';
 import { PERIOD_LABELS } from '../../formatting';
@@ -27,14 +29,16 @@ export function AddShotSheet({ game, goaltender, onClose }: AddShotSheetProps): 
         }
     });
 
+    const footer = (
+        <View>
+            <AppButton label="Add shot" onPress={addShot} />
+            <DoubleTapGuard />
+        </View>
+    );
+
     return (
-        <BottomSheet
-            title="New shot"
-            dismissLabel="Cancel"
-            onDismiss={onClose}
-            footer={<AppButton label="Add shot" onPress={addShot} />}
-        >
-            <ShotForm game={game} goaltender={goaltender} draft={draft} onChange={setDraft} />
+        <BottomSheet title="New shot" dismissLabel="Cancel" onDismiss={onClose} footer={footer}>
+            <ShotForm game={game} goaltender={goaltender} draft={draft} onChange={(fields) => setDraft({ ...draft, ...fields })} />
         </BottomSheet>
     );
 }

@@ -1,5 +1,4 @@
 import { type PeriodMove, planPeriodMove, type ShotEvent } from '@creasebook/shared';
-import { isEqual, pick } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,8 +6,8 @@ import type { GameScreenProps } from './GameRoute';
 import { type ShotDraft, ShotForm } from './ShotForm';
 import { formatCount, PERIOD_LABELS } from '../../formatting';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useAppDispatch } from '../../state/hooks';
-import { updatePreferences } from '../../state/preferences';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectCurrentPeriod, setCurrentPeriod } from '../../state/preferences';
 import { deleteShots, updateShots } from '../../state/records';
 import { spacing } from '../../styles';
 import { AppButton, BottomSheet, showToast } from '../common';
@@ -21,24 +20,25 @@ interface EditShotSheetProps extends Pick<GameScreenProps, 'game' | 'goaltender'
 export function EditShotSheet({ game, goaltender, shot, onClose }: EditShotSheetProps): ReactElement {
     const dispatch = useAppDispatch();
     const requestConfirmation = useConfirmation();
-    const storedFields = pick(shot, ['period', 'x', 'y', 'outcome', 'shotType', 'netZone']);
-    const [draft, setDraft] = useState<ShotDraft>(storedFields);
+    const currentPeriod = useAppSelector((state) => selectCurrentPeriod(state, game));
+    // Unedited fields follow `shot`, so that saving does not revert an edit that arrived from another phone.
+    const [editedFields, setEditedFields] = useState<Partial<ShotDraft>>({});
     const shotNumber = game.shotEvents.indexOf(shot) + 1;
     const periodMove = planPeriodMove(game, shot);
 
-    function saveDraft(): void {
-        if (!isEqual(draft, storedFields)) {
-            dispatch(updateShots(game.id, [shot.id], draft));
+    function saveEdits(): void {
+        if (Object.keys(editedFields).length > 0) {
+            dispatch(updateShots(game.id, [shot.id], editedFields));
         }
         onClose();
     }
 
     function moveShots({ shotIds, period }: PeriodMove): void {
-        saveDraft();
+        saveEdits();
         dispatch(updateShots(game.id, shotIds, { period }));
-        // The user forgot to change the period, so the selector follows the moved shots if they are the latest ones.
-        if (game.status === 'live' && game.shotEvents.at(-1)?.period === shot.period) {
-            dispatch(updatePreferences({ periodSelection: { gameId: game.id, period } }));
+        // The period selector advances too, unless the user has already changed it.
+        if (game.status === 'live' && currentPeriod === shot.period) {
+            dispatch(setCurrentPeriod(game.id, period));
         }
         showToast(`Moved ${formatCount(shotIds.length, 'shot')} to ${PERIOD_LABELS[period]}`);
     }
@@ -62,13 +62,19 @@ export function EditShotSheet({ game, goaltender, shot, onClose }: EditShotSheet
     const footer = (
         <View style={styles.footer}>
             <AppButton variant="destructiveText" label="Delete shot" onPress={deleteShot} />
-            <AppButton label="Update shot" onPress={saveDraft} style={styles.submitButton} />
+            <AppButton label="Update shot" onPress={saveEdits} style={styles.submitButton} />
         </View>
     );
 
     return (
         <BottomSheet title={`Edit shot ${shotNumber}`} dismissLabel="Cancel" onDismiss={onClose} footer={footer}>
-            <ShotForm game={game} goaltender={goaltender} draft={draft} onChange={setDraft} periodAction={periodAction} />
+            <ShotForm
+                game={game}
+                goaltender={goaltender}
+                draft={{ ...shot, ...editedFields }}
+                onChange={(fields) => setEditedFields({ ...editedFields, ...fields })}
+                periodAction={periodAction}
+            />
         </BottomSheet>
     );
 }

@@ -31,7 +31,7 @@ export function FollowStatus({ game, now }: { game: GameWithShots; now: Date }):
         <View style={styles.status}>
             {latestShot && !game.result && <OutcomeIcon outcome={latestShot.outcome} />}
             <View style={styles.text}>
-                <Text variant="titleSmall" aria-live="polite">
+                <Text variant="titleSmall" accessibilityLiveRegion="polite">
                     {game.result ? `Final · ${RESULT_LABELS[game.result]}` : shotDescription}
                 </Text>
                 <SecondaryText>{describeLastUpdate(syncedAt, now)}</SecondaryText>

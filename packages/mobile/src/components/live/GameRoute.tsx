@@ -3,6 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useLiveGamePolling } from '../../hooks/useLiveGamePolling';
 import { useAppSelector } from '../../state/hooks';
 import { selectGame, selectOwnerIdOfGame } from '../../state/records';
 import { selectGoaltender } from '../../state/sharing';
@@ -35,6 +36,7 @@ export function GameRoute({ content: Content, requiresStartedGame }: GameRoutePr
     const game = useAppSelector((state) => selectGame(state, ownerId, gameId));
     const goaltender = useAppSelector((state) => selectGoaltender(state, ownerId));
     const isDownloaded = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'complete');
+    useLiveGamePolling(ownerId, !isOwner && game?.status === 'live');
 
     if (requiresStartedGame && game?.status === 'scheduled') {
         return <Redirect href={`/game/${game.id}`} />;

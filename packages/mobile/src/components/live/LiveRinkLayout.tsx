@@ -18,7 +18,7 @@ interface LiveRinkLayoutProps {
     controls: ReactNode;
     /** Covers `controls` from the bottom of the screen. */
     sheet?: ReactNode;
-    /** Shown in a card at the far end of the rink, or above `controls` on a tablet. It never covers the defending end. */
+    /** Shown over the far end of the full rink, above the zoomed rink, or above `controls` on a tablet. */
     prompt?: ReactNode;
 }
 
@@ -33,18 +33,20 @@ export function LiveRinkLayout({ header, renderRink, sidebar, controls, sheet, p
     const [controlsHeight, setControlsHeight] = useState(0);
     const coveredHeight = sheet && !isTablet ? Math.max(0, sheetHeight - controlsHeight) : 0;
     const isZoomed = useAppSelector((state) => selectPreferences(state).rinkView !== 'full');
-    const isPromptAboveRink = Boolean(prompt) && isZoomed && !isTablet;
     const promptCard = prompt ? <Card style={[styles.prompt, { borderColor: colors.outline }]}>{prompt}</Card> : null;
 
     return (
         <View style={[styles.fill, { backgroundColor: colors.background }]}>
             {header}
             <View style={[styles.fill, isTablet && styles.columns]}>
-                <View style={styles.rinkColumn}>
-                    {renderRink(coveredHeight)}
-                    <View style={!isPromptAboveRink && styles.overlays}>
-                        <SyncBanner />
-                        {!isTablet && promptCard}
+                <View style={styles.fill}>
+                    {!isTablet && isZoomed && promptCard}
+                    <View style={styles.fill}>
+                        {renderRink(coveredHeight)}
+                        <View style={styles.overlays}>
+                            <SyncBanner />
+                            {!isTablet && !isZoomed && promptCard}
+                        </View>
                     </View>
                 </View>
                 <View
@@ -74,8 +76,6 @@ export function LiveRinkLayout({ header, renderRink, sidebar, controls, sheet, p
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     columns: { flexDirection: 'row' },
-    // Reversed, so that the banner and prompt are painted after the rink and laid out above it.
-    rinkColumn: { flex: 1, flexDirection: 'column-reverse' },
     overlays: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
     prompt: { margin: spacing.sm, padding: spacing.sm },
     footer: { borderTopWidth: 1 },

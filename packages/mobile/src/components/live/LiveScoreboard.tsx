@@ -32,10 +32,10 @@ export function LiveScoreboard({ game, period, onSelectPeriod }: LiveScoreboardP
 
     return (
         <View style={isTablet ? styles.row : styles.column}>
-            <View style={isTablet && styles.half}>
+            <View style={isTablet && styles.tabletColumn}>
                 <GameFigures totals={game} size={isShortWindow ? 26 : 38} />
             </View>
-            <View style={isTablet && styles.half}>
+            <View style={isTablet && styles.tabletColumn}>
                 <SegmentedControl tone="scoreboard" label="Period" options={options} value={period} onChange={onSelectPeriod} />
             </View>
         </View>
@@ -45,5 +45,5 @@ export function LiveScoreboard({ game, period, onSelectPeriod }: LiveScoreboardP
 const styles = StyleSheet.create({
     column: { gap: spacing.sm, marginTop: -spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
-    half: { flex: 1 },
+    tabletColumn: { flex: 1 },
 });

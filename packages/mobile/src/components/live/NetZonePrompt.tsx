@@ -23,7 +23,7 @@ export function NetZonePrompt({ catchingHand, onSelectZone, onSkip }: NetZonePro
                 <NetDrawing catchingHand={catchingHand} selectedZone={null} onSelectZone={onSelectZone} />
             </View>
             <View style={styles.details}>
-                <Text variant="titleSmall" aria-live="polite" maxFontSizeMultiplier={1.1} style={styles.question}>
+                <Text variant="titleSmall" accessibilityLiveRegion="polite" maxFontSizeMultiplier={1.1} style={styles.question}>
                     Where did it go&nbsp;in?
                 </Text>
                 <ChoiceChip label="Skip" onPress={onSkip} />

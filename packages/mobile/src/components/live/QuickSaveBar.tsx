@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { MoveToOwnEndButton } from './MoveToOwnEndButton';
 import { OutcomeButton } from './OutcomeButton';
 import { OutcomeIcon } from './OutcomeIcon';
@@ -11,7 +12,7 @@ import { OUTCOME_LABELS, PERIOD_LABELS } from '../../formatting';
 import { useAppSelector } from '../../state/hooks';
 import { selectDeviceId, type ShotFields } from '../../state/records';
 import { MAX_CHROME_FONT_SCALE, spacing } from '../../styles';
-import { SecondaryText } from '../common';
+import { Avatar, SecondaryText } from '../common';
 
 interface ShotControlsProps {
     shot: ShotEvent;
@@ -22,7 +23,7 @@ interface ShotControlsProps {
 interface QuickSaveBarProps {
     shots: readonly ShotEvent[];
     onChange: (shotId: string, fields: Partial<ShotFields>) => void;
-    /** Shown in place of the latest shot's controls. */
+    /** Replaces the latest shot's controls. */
     prompt: ReactElement | null;
 }
 
@@ -59,9 +60,15 @@ function ShotControls({ shot, shotNumber, onChange }: ShotControlsProps): ReactE
 
 function QuickSaveHint(): ReactElement {
     return (
-        <SecondaryText maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.hint}>
-            Each tap on the rink is a save.{'\n'}If it goes in, make it a goal here.
-        </SecondaryText>
+        <View style={styles.hint}>
+            <Avatar icon="lightning-bolt" />
+            <View style={styles.hintText}>
+                <Text variant="titleSmall" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+                    Each tap on the rink is a save
+                </Text>
+                <SecondaryText maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>If it goes in, make it a goal here.</SecondaryText>
+            </View>
+        </View>
     );
 }
 
@@ -78,7 +85,13 @@ export function QuickSaveBar({ shots, onChange, prompt }: QuickSaveBarProps): Re
     ) : (
         <QuickSaveHint />
     );
-    return <View style={styles.bar}>{prompt ?? controls}</View>;
+    return (
+        <View style={styles.bar}>
+            {prompt ?? controls}
+            {/* The key changes when a press in the bar replaces the pressed control. */}
+            <DoubleTapGuard key={prompt ? 'prompt' : latestShot?.outcome} />
+        </View>
+    );
 }
 
 const styles = StyleSheet.create({
@@ -86,5 +99,6 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     description: { flex: 1 },
     outcomeButton: { minWidth: '52%' },
-    hint: { textAlign: 'center' },
+    hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+    hintText: { flexShrink: 1 },
 });

@@ -2,17 +2,28 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PERIOD_LABELS } from '../../formatting';
+import { useAppDispatch } from '../../state/hooks';
+import { undoLastShot } from '../../state/records';
 import { spacing } from '../../styles';
-import { AppButton } from '../common';
+import { AppButton, showToast } from '../common';
 
 interface RinkActionsProps {
     gameId: string;
     isFinal: boolean;
     canUndo: boolean;
-    onUndo: () => void;
 }
 
-export const RinkActions = memo(function RinkActions({ gameId, isFinal, canUndo, onUndo }: RinkActionsProps): ReactElement {
+export const RinkActions = memo(function RinkActions({ gameId, isFinal, canUndo }: RinkActionsProps): ReactElement {
+    const dispatch = useAppDispatch();
+
+    function undoShot(): void {
+        const shot = dispatch(undoLastShot(gameId));
+        if (shot) {
+            showToast(`Removed a ${shot.outcome} from ${PERIOD_LABELS[shot.period]}`, { icon: 'undo' });
+        }
+    }
+
     return (
         <View style={styles.actions}>
             {isFinal ? (
@@ -25,7 +36,7 @@ export const RinkActions = memo(function RinkActions({ gameId, isFinal, canUndo,
                     style={styles.endButton}
                 />
             )}
-            <AppButton icon="undo" label="Undo" disabled={!canUndo} onPress={onUndo} style={styles.undoButton} />
+            <AppButton icon="undo" label="Undo" disabled={!canUndo} onPress={undoShot} style={styles.undoButton} />
         </View>
     );
 });

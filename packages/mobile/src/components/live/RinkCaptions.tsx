@@ -7,6 +7,8 @@ import { NET_LABEL_HEIGHT, type RinkLayout } from './calculateRinkLayout';
 import { MAX_CHROME_FONT_SCALE, spacing, useAppTheme } from '../../styles';
 import { SecondaryText } from '../common';
 
+const NARROW_RINK_WIDTH = 180;
+
 export const NetLabel = memo(function NetLabel({ goaltenderName }: { goaltenderName: string }): ReactElement {
     const { colors } = useAppTheme();
     return (
@@ -28,7 +30,11 @@ export const NetLabel = memo(function NetLabel({ goaltenderName }: { goaltenderN
 export function RinkHint({ text, layout }: { text: string; layout: RinkLayout }): ReactElement {
     return (
         <View style={[styles.hint, { top: (RINK.blueLineY - layout.viewBox.y) * layout.pointsPerFoot }]}>
-            <SecondaryText maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.hintText}>
+            <SecondaryText
+                variant={layout.frame.width < NARROW_RINK_WIDTH ? 'bodySmall' : 'bodyLarge'}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                style={styles.hintText}
+            >
                 {text}
             </SecondaryText>
         </View>

@@ -46,7 +46,7 @@ function MeasuredRinkPanel({ size, ...props }: RinkPanelProps & { size: Size }):
             ? { label: 'My end', icon: 'magnify-plus-outline', onPress: toggleView }
             : { label: 'Full rink', icon: 'magnify-minus-outline', onPress: toggleView };
 
-    /** A long press away from every marker is a slow tap. */
+    /** A long press with no marker within half a touch target is handled as a press. */
     function handleLongPress(location: RinkLocation): void {
         const shot = findNearestShot(content.shots, location, MIN_TOUCH_TARGET / 2 / layout.pointsPerFoot);
         if (shot && onLongPressShot) {

@@ -11,18 +11,18 @@ export interface RinkTool {
     icon: IconName;
     onPress: () => void;
     /** When set, the tool has the switch role; otherwise it is a button. */
-    isOn?: boolean;
+    isChecked?: boolean;
 }
 
 const ToolButton = memo(function ToolButton({
     label,
     icon,
     onPress,
-    isOn,
+    isChecked,
     position,
 }: RinkTool & { position: ToolbarPosition }): ReactElement {
     const { colors } = useAppTheme();
-    const foreground = isOn ? colors.onPrimary : colors.primary;
+    const foreground = isChecked ? colors.onPrimary : colors.primary;
     const isLabelInside = position === 'bottom';
     const labelText = (
         <Text
@@ -37,13 +37,13 @@ const ToolButton = memo(function ToolButton({
 
     return (
         <Pressable
-            role={isOn === undefined ? 'button' : 'switch'}
+            role={isChecked === undefined ? 'button' : 'switch'}
             aria-label={label}
-            aria-checked={isOn}
+            aria-checked={isChecked}
             onPress={() => onPress()}
             style={({ pressed }) => [isLabelInside ? styles.rowButton : styles.columnButton, pressed && styles.pressed]}
         >
-            <View style={[styles.pill, { backgroundColor: isOn ? colors.primary : colors.primaryContainer }]}>
+            <View style={[styles.pill, { backgroundColor: isChecked ? colors.primary : colors.primaryContainer }]}>
                 <Icon name={icon} color={foreground} size={20} />
                 {isLabelInside && labelText}
             </View>

@@ -6,7 +6,7 @@ import { TextInput } from 'react-native-paper';
 
 import type { ScoresheetValues } from './scoresheetSchema';
 import { PERIOD_LABELS } from '../../formatting';
-import { radius, spacing, useAppTheme } from '../../styles';
+import { FIGURE_FONT_FAMILY, radius, spacing, useAppTheme } from '../../styles';
 import { Card, Figure, Notice, Overline, SecondaryText } from '../common';
 
 const COLUMNS = ['shots', 'goals'] as const;
@@ -38,14 +38,15 @@ function PeriodRow({ period, index, error }: { period: Period; index: number; er
                                 error={error !== undefined}
                                 onChangeText={field.onChange}
                                 outlineStyle={styles.outline}
-                                style={[styles.cell, { backgroundColor: colors.surface }]}
+                                contentStyle={styles.inputText}
+                                style={[styles.cell, styles.input, { backgroundColor: colors.surface }]}
                             />
                         )}
                     />
                 ))}
             </View>
             {error !== undefined && (
-                <SecondaryText role="alert" aria-live="polite" color={colors.error}>
+                <SecondaryText role="alert" accessibilityLiveRegion="polite" color={colors.error}>
                     {error}
                 </SecondaryText>
             )}
@@ -84,5 +85,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     periodLabel: { width: 64 },
     cell: { flex: 1, minWidth: 0, textAlign: 'center' },
+    input: { fontSize: 24 },
+    inputText: { fontFamily: FIGURE_FONT_FAMILY, fontWeight: 'normal' },
     outline: { borderRadius: radius.control },
 });

@@ -29,7 +29,7 @@ export function ShotSheet({ shotNumber, location, onMove, onSubmit, onCancel }: 
     const isSubmitted = useRef(false);
     useAndroidBackButton(onCancel);
 
-    function submitOnce(outcome: Outcome): void {
+    function submitOutcomeOnce(outcome: Outcome): void {
         if (!isSubmitted.current) {
             isSubmitted.current = true;
             onSubmit(outcome, shotType);
@@ -60,8 +60,8 @@ export function ShotSheet({ shotNumber, location, onMove, onSubmit, onCancel }: 
             <MoveToOwnEndButton location={location} onMove={onMove} />
             <ShotTypeChips layout={isShortWindow ? 'row' : 'grid'} value={shotType} onChange={setShotType} />
             <View style={styles.outcomes}>
-                <OutcomeButton outcome="goal" onPress={submitOnce} style={styles.goalButton} />
-                <OutcomeButton outcome="save" onPress={submitOnce} style={styles.saveButton} />
+                <OutcomeButton outcome="goal" onPress={submitOutcomeOnce} style={styles.goalButton} />
+                <OutcomeButton outcome="save" onPress={submitOutcomeOnce} style={styles.saveButton} />
             </View>
         </View>
     );

@@ -1,8 +1,10 @@
-import { convertLocationToFeet, type RinkLocation } from '@creasebook/shared';
+import type { RinkLocation } from '@creasebook/shared';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
 import type { RinkLayout } from './calculateRinkLayout';
+import { calculateSlideDistance } from './calculateSlideDistance';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 
 interface SlidingRinkFrameProps extends PropsWithChildren {
@@ -12,19 +14,9 @@ interface SlidingRinkFrameProps extends PropsWithChildren {
     visibleHeight: number;
 }
 
-const LOCATION_CLEARANCE = 56;
 const SLIDE_DURATION_MS = 120;
 
-function calculateSlideDistance(
-    { frame, viewBox, pointsPerFoot }: RinkLayout,
-    location: RinkLocation,
-    visibleHeight: number
-): number {
-    const locationY = frame.y + (convertLocationToFeet(location).y - viewBox.y) * pointsPerFoot;
-    return Math.max(0, locationY + LOCATION_CLEARANCE - visibleHeight);
-}
-
-/** Positions its children at `layout.frame`, and slides them up only as far as `visibleLocation` requires. */
+/** Positions its children at `layout.frame`, and slides them up to show `visibleLocation`. */
 export function SlidingRinkFrame({ layout, visibleLocation, visibleHeight, children }: SlidingRinkFrameProps): ReactElement {
     const isReducedMotion = useReducedMotion();
     const [translateY] = useState(() => new Animated.Value(0));
@@ -33,11 +25,19 @@ export function SlidingRinkFrame({ layout, visibleLocation, visibleHeight, child
 
     useEffect(() => {
         // The rink returns with no animation, so that it is stationary for a rebound.
-        const duration = isReducedMotion || slideDistance === 0 ? 0 : SLIDE_DURATION_MS;
-        Animated.timing(translateY, { toValue: -slideDistance, duration, useNativeDriver: true }).start();
+        if (isReducedMotion || slideDistance === 0) {
+            translateY.setValue(-slideDistance);
+        } else {
+            Animated.timing(translateY, { toValue: -slideDistance, duration: SLIDE_DURATION_MS, useNativeDriver: true }).start();
+        }
     }, [isReducedMotion, slideDistance, translateY]);
 
-    return <Animated.View style={[styles.frame, { left, top, width, transform: [{ translateY }] }]}>{children}</Animated.View>;
+    return (
+        <Animated.View style={[styles.frame, { left, top, width, transform: [{ translateY }] }]}>
+            {children}
+            {slideDistance > 0 && <DoubleTapGuard />}
+        </Animated.View>
+    );
 }
 
 const styles = StyleSheet.create({

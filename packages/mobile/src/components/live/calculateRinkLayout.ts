@@ -34,7 +34,7 @@ function fitRink(container: Size, view: RinkView, toolbarPosition: ToolbarPositi
     };
 }
 
-/** Returns the layout that shows `view` at the largest scale. Spare height shows more ice toward the far end. */
+/** Returns the layout that shows `view` at the largest scale. Remaining height extends the view box toward the far end. */
 export function calculateRinkLayout(container: Size, view: RinkView): RinkLayout {
     const rightLayout = fitRink(container, view, 'right');
     const bottomLayout = fitRink(container, view, 'bottom');

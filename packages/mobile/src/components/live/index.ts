@@ -8,6 +8,7 @@ export * from './formatPeriodList';
 export * from './GameMenu';
 export * from './GameRink';
 export * from './GameRoute';
+export * from './LiveRinkHeader';
 export * from './LiveRinkLayout';
 export * from './LiveScoreboard';
 export * from './NetZonePrompt';

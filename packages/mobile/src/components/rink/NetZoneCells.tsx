@@ -17,11 +17,11 @@ interface NetZoneCountProps {
 export function NetZoneCount({ zone, count, maxCount }: NetZoneCountProps): ReactElement {
     const { colors } = useAppTheme();
     const isMaximum = count > 0 && count === maxCount;
-    const idleColors =
+    const defaultColors =
         count > 0
             ? { background: colors.errorContainer, text: colors.onErrorContainer }
             : { background: colors.surfaceVariant, text: colors.onSurfaceVariant };
-    const { background, text } = isMaximum ? { background: colors.goal, text: colors.onOutcome } : idleColors;
+    const { background, text } = isMaximum ? { background: colors.goal, text: colors.onOutcome } : defaultColors;
 
     return (
         <View accessible role="group" aria-label={`${NET_ZONE_LABELS[zone]}: ${formatCount(count, 'goal')}`} style={styles.cell}>

@@ -6,17 +6,19 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { AppButton } from '../../components/common';
-import { toGameFormatValues } from '../../components/games';
+import { GameFigures, toGameFormatValues } from '../../components/games';
 import { Screen } from '../../components/layout';
 import { createEndGameSchema, EndGameFields, GameRoute, type GameScreenProps } from '../../components/live';
 import { formatMatchup } from '../../formatting';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useAppDispatch } from '../../state/hooks';
 import { endGame } from '../../state/records';
 
 function EndGame({ game }: GameScreenProps): ReactElement {
     const dispatch = useAppDispatch();
     const navigation = useNavigation();
+    const isShortWindow = useIsShortWindow();
     const isFinal = game.status === 'final';
     const form = useForm({
         resolver: zodResolver(createEndGameSchema(game.shotEvents)),
@@ -45,6 +47,7 @@ function EndGame({ game }: GameScreenProps): ReactElement {
         <Screen
             title={isFinal ? 'Result and minutes' : 'End game'}
             subtitle={formatMatchup(game)}
+            headerContent={!isShortWindow && <GameFigures size={28} totals={game} />}
             footer={<AppButton variant="accent" label={isFinal ? 'Save changes' : 'Finish game'} onPress={submitForm} />}
         >
             <FormProvider {...form}>

@@ -1,4 +1,4 @@
-import { getCurrentPeriod, isGameStale, type Period } from '@creasebook/shared';
+import { findLatestShot, getCurrentPeriod, isGameStale, type Period } from '@creasebook/shared';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,6 @@ import {
 } from '../../components/live';
 import { formatMatchup } from '../../formatting';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useLiveGamePolling } from '../../hooks/useLiveGamePolling';
 import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { spacing } from '../../styles';
 
@@ -23,10 +22,11 @@ function FollowGame({ game, goaltender }: GameScreenProps): ReactElement {
     const now = useCurrentTime();
     // A selected period applies only until the shot count changes, so that a new shot is never drawn faded.
     const [selection, setSelection] = useState<{ period: Period; shotCount: number }>();
-    const period = getCurrentPeriod(game, selection?.shotCount === game.shots ? selection.period : undefined);
+    const selectedPeriod = selection?.shotCount === game.shots ? selection.period : undefined;
+    const period = getCurrentPeriod(game, selectedPeriod ?? findLatestShot(game.shotEvents)?.period);
     const isStale = isGameStale(game, now);
-    useLiveGamePolling(game.ownerId, game.status === 'live');
-    useScreenWakeLock();
+    const isLive = game.status === 'live' && !isStale;
+    useScreenWakeLock(isLive);
 
     const header = (
         <ScreenHeader
@@ -34,8 +34,7 @@ function FollowGame({ game, goaltender }: GameScreenProps): ReactElement {
             title={formatMatchup(game)}
             subtitle={isStale ? 'Not finished' : undefined}
             actions={
-                game.status === 'live' &&
-                !isStale && (
+                isLive && (
                     <View style={styles.liveChip}>
                         <LiveChip />
                     </View>

@@ -1,46 +1,41 @@
 import { getNextShotNumber } from '@creasebook/shared';
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
 
-import { ScreenHeader } from '../../components/layout';
 import {
     DoubleTapGuard,
     EditShotSheet,
-    GameMenu,
     GameRink,
     GameRoute,
     type GameScreenProps,
+    LiveRinkHeader,
     LiveRinkLayout,
-    LiveScoreboard,
     NetZonePrompt,
     QuickSaveBar,
     RecentShots,
     RinkActions,
     ShotSheet,
 } from '../../components/live';
-import { SyncChip } from '../../components/sync';
-import { formatMatchup } from '../../formatting';
 import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { useShotLogging } from '../../hooks/useShotLogging';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectCurrentPeriod, selectPreferences, updatePreferences } from '../../state/preferences';
 
 function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
-    const logging = useShotLogging(game);
-    const { period, pendingLocation, promptedGoal, editedShot, isQuickSaveEnabled } = logging;
+    const dispatch = useAppDispatch();
+    const isFocused = useIsFocused();
+    const period = useAppSelector((state) => selectCurrentPeriod(state, game));
+    const { isQuickSaveEnabled } = useAppSelector(selectPreferences);
+    const logging = useShotLogging(game, period, isQuickSaveEnabled);
+    const { pendingLocation, promptedGoal, editedShot } = logging;
     const isHintVisible = game.shots === 0 && !pendingLocation && !isQuickSaveEnabled;
+    const areControlsVisible = isFocused && !pendingLocation && !editedShot;
+    const toggleQuickSaves = useCallback(
+        () => dispatch(updatePreferences({ isQuickSaveEnabled: !isQuickSaveEnabled })),
+        [dispatch, isQuickSaveEnabled]
+    );
     useScreenWakeLock();
 
-    const header = (
-        <ScreenHeader
-            wide
-            title={formatMatchup(game)}
-            actions={
-                <>
-                    <SyncChip />
-                    {game.status === 'live' && <GameMenu game={game} />}
-                </>
-            }
-            headerContent={<LiveScoreboard game={game} period={period} onSelectPeriod={logging.selectPeriod} />}
-        />
-    );
     const sheet = pendingLocation && (
         <ShotSheet
             shotNumber={getNextShotNumber(game, period)}
@@ -60,8 +55,8 @@ function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
     const controls = (
         <>
             {isQuickSaveEnabled && <QuickSaveBar shots={game.shotEvents} onChange={logging.updateShot} prompt={prompt} />}
-            <RinkActions gameId={game.id} isFinal={game.status === 'final'} canUndo={game.shots > 0} onUndo={logging.undoShot} />
-            <DoubleTapGuard key={logging.closedSheetCount} />
+            <RinkActions gameId={game.id} isFinal={game.status === 'final'} canUndo={game.shots > 0} />
+            {areControlsVisible && <DoubleTapGuard />}
         </>
     );
 
@@ -74,9 +69,7 @@ function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
                 hint={isHintVisible ? 'Tap where the\nshot came from' : undefined}
                 highlightedLocation={pendingLocation}
                 coveredHeight={coveredHeight}
-                tools={[
-                    { label: 'Quick saves', icon: 'lightning-bolt', isOn: isQuickSaveEnabled, onPress: logging.toggleQuickSaves },
-                ]}
+                tools={[{ label: 'Quick saves', icon: 'lightning-bolt', isChecked: isQuickSaveEnabled, onPress: toggleQuickSaves }]}
                 onPressLocation={logging.handleRinkPress}
                 onLongPressShot={(shot) => logging.editShot(shot.id)}
             />
@@ -86,7 +79,7 @@ function LiveRink({ game, goaltender }: GameScreenProps): ReactElement {
     return (
         <>
             <LiveRinkLayout
-                header={header}
+                header={<LiveRinkHeader game={game} period={period} />}
                 renderRink={renderRink}
                 sidebar={<RecentShots shots={game.shotEvents} onEdit={logging.editShot} />}
                 controls={controls}

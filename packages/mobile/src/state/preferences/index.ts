@@ -1,4 +1,4 @@
 export { selectCurrentPeriod, selectPreferences } from './selectors';
 export { preferencesReducer } from './slice';
 export { storedPreferences } from './storedPreferences';
-export { updatePreferences } from './thunks';
+export { setCurrentPeriod, updatePreferences } from './thunks';

@@ -1,33 +1,40 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildShot, buildShots } from '../../../../../shared/src/__tests__/builders';
-import { renderGameScreen } from '../../../../test/gameScreens';
+import { renderGameScreen, renderLiveRink } from '../../../../test/gameScreens';
 import { enterText, pressButton, pressControl } from '../../../../test/renderApp';
 import { LIVE_GAME } from '../../../../test/singleGameCareer';
 
 const renderEndGame = (options = {}) => renderGameScreen('/end', { ...LIVE_GAME, shotEvents: buildShots(3, 0), ...options });
 
-async function finishAsWin() {
+async function finishGameAsWin() {
     await pressControl('radio', 'Win');
     await pressButton('Finish game');
 }
 
-it('ends the game with the regulation minutes and opens Game Summary', async () => {
-    const { getGame } = await renderGameScreen('/live', LIVE_GAME);
+it('ends the game with the regulation minutes', async () => {
+    const { getGame } = await renderEndGame();
 
-    await pressButton('End game');
-    await finishAsWin();
+    await finishGameAsWin();
 
     expect(getGame()).toMatchObject({ status: 'final', result: 'win', minutesPlayed: 45 });
+});
+
+it('leads from the rink to Game Summary', async () => {
+    await renderLiveRink();
+
+    await pressButton('End game');
+    await finishGameAsWin();
+
     expect(screen.getByText('Win · Sat, Jan 16 · 45 of 45 min')).toBeOnTheScreen();
 });
 
 it('returns from Game Summary to Home, not to the rink', async () => {
-    const { getPathname } = await renderGameScreen('/live', LIVE_GAME);
+    const { getPathname } = await renderLiveRink();
     await pressButton('Back');
     await pressButton('Resume game');
     await pressButton('End game');
-    await finishAsWin();
+    await finishGameAsWin();
 
     await pressButton('Back');
 
@@ -53,7 +60,7 @@ describe('minutes played', () => {
         const { getGame } = await renderEndGame();
 
         await enterText('Minutes played', text);
-        await finishAsWin();
+        await finishGameAsWin();
 
         expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
         expect(getGame().status).toBe('live');
@@ -67,7 +74,7 @@ describe('minutes played', () => {
         const { getGame } = await renderEndGame();
 
         await enterText('Minutes played', text);
-        await finishAsWin();
+        await finishGameAsWin();
 
         expect(getGame().minutesPlayed).toBe(expectedMinutes);
     });
@@ -87,7 +94,7 @@ describe('minutes played', () => {
         const { getGame } = await renderEndGame();
 
         await enterText('Period length (min)', '12');
-        await finishAsWin();
+        await finishGameAsWin();
 
         expect(getGame()).toMatchObject({ periodLengthMin: 12, minutesPlayed: 36 });
     });
@@ -103,11 +110,18 @@ describe('minutes played', () => {
 });
 
 describe('hints', () => {
-    it('points out a loss with no goals and still accepts it', async () => {
+    it('points out a loss with no goals', async () => {
+        await renderEndGame();
+
+        await pressControl('radio', 'Loss');
+
+        expect(screen.getByText(/loss with no goals/)).toBeOnTheScreen();
+    });
+
+    it('accepts a loss with no goals despite the hint', async () => {
         const { getGame } = await renderEndGame();
 
         await pressControl('radio', 'Loss');
-        expect(screen.getByText(/loss with no goals/)).toBeOnTheScreen();
         await pressButton('Finish game');
 
         expect(getGame().result).toBe('loss');

@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import { act, screen } from '@testing-library/react-native';
 
 import { buildShot, buildShots } from '../../../../../shared/src/__tests__/builders';
 import { countMarkers, getTotals, renderGameScreen } from '../../../../test/gameScreens';
 import { advanceTime, pressButton } from '../../../../test/renderApp';
 import { LIVE_GAME } from '../../../../test/singleGameCareer';
+
+const STALE_GAME = { startAt: '2027-01-15T16:30:00-08:00' };
+const FINAL_GAME = { status: 'final', result: 'tie', minutesPlayed: 45 };
 
 const renderFollowGame = (options = {}) =>
     renderGameScreen('/follow', { ...LIVE_GAME, isViewer: true, shotEvents: buildShots(3, 0), ...options });
@@ -18,16 +19,31 @@ it('shows the rink with no logging control', async () => {
     expect(screen.queryByRole('switch')).toBeNull();
 });
 
-it('shows a new shot and selects its period', async () => {
-    const { phone, owner, gameId } = await renderFollowGame();
-    const goal = buildShot({ id: randomUUID(), gameId, period: '2', outcome: 'goal' });
+it('shows a new shot', async () => {
+    const { recordShotOnServer } = await renderFollowGame();
 
-    await act(async () => phone.server.seedRecords(owner.user.id, { shots: [goal] }));
-    await advanceTime();
+    await recordShotOnServer({ outcome: 'goal' });
 
     expect(getTotals()).toContain('GA: 1');
     expect(countMarkers('goal')).toBe(1);
-    expect(screen.getByRole('radio', { name: 'P2, 1 shot' })).toBeChecked();
+});
+
+it.each(['1', '3'] as const)('selects the period of a new shot in period %s', async (period) => {
+    const { recordShotOnServer } = await renderFollowGame({ shotEvents: [buildShot({ period: '2' })] });
+
+    await recordShotOnServer({ period });
+
+    expect(screen.getByRole('radio', { name: `P${period}, 1 shot` })).toBeChecked();
+});
+
+it.each([
+    ['live', true, LIVE_GAME],
+    ['stale', false, STALE_GAME],
+    ['final', false, FINAL_GAME],
+])('for a %s game, the wake lock has isAcquired=%s', async (_description, expected, gameFields) => {
+    const { phone } = await renderFollowGame(gameFields);
+
+    expect(phone.wakeLock.isAcquired).toBe(expected);
 });
 
 it('shows the age of the last update while offline', async () => {
@@ -40,15 +56,15 @@ it('shows the age of the last update while offline', async () => {
     expect(screen.getByText('Updated 5 minutes ago')).toBeOnTheScreen();
 });
 
-it('reads "Not finished" in place of LIVE on a later day', async () => {
-    await renderFollowGame({ startAt: '2027-01-15T16:30:00-08:00' });
+it('reads "Not finished" instead of LIVE on a later day', async () => {
+    await renderFollowGame(STALE_GAME);
 
     expect(screen.getByText('Not finished')).toBeOnTheScreen();
     expect(screen.queryByText('LIVE')).toBeNull();
 });
 
 it('leads to Game Summary once the game is final', async () => {
-    const { gameId, getPathname } = await renderFollowGame({ status: 'final', result: 'tie', minutesPlayed: 45 });
+    const { gameId, getPathname } = await renderFollowGame(FINAL_GAME);
 
     await pressButton('See summary');
 

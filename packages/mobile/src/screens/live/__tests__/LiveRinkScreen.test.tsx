@@ -1,17 +1,10 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { impactAsync, notificationAsync } from 'expo-haptics';
-import { BackHandler, Platform } from 'react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { buildShot, buildShots } from '../../../../../shared/src/__tests__/builders';
-import { countMarkers, getTotals, layOutRinks, logShot, renderGameScreen, tapRink, touchRink } from '../../../../test/gameScreens';
+import { countMarkers, getTotals, layOutRinks, logShot, renderLiveRink, tapRink, touchRink } from '../../../../test/gameScreens';
 import { advanceTime, pressButton, pressControl, restartApp } from '../../../../test/renderApp';
-import { LIVE_GAME, SCHEDULED_GAME } from '../../../../test/singleGameCareer';
-
-jest.mock('expo-haptics');
-
-const renderLiveRink = (options = {}) => renderGameScreen('/live', { ...LIVE_GAME, ...options });
-
-beforeEach(() => jest.clearAllMocks());
+import { SCHEDULED_GAME } from '../../../../test/singleGameCareer';
+import { setWindowSize } from '../../../../test/windowSize';
 
 describe('acceptance check 2', () => {
     it('shows 4 shots, 3 saves, 1 GA and .750 after three saves and a goal', async () => {
@@ -34,96 +27,6 @@ describe('acceptance check 3', () => {
 
         expect(getTotals()).toContain('Shots: 1');
         expect(countMarkers('save')).toBe(1);
-    });
-});
-
-describe('the shot sheet', () => {
-    it('records the location, type and selected period', async () => {
-        const { getGame } = await renderLiveRink();
-
-        await pressControl('radio', /^P2/);
-        await tapRink(0.2, 0.7);
-        await pressControl('checkbox', 'Slap');
-        await pressButton('Save');
-
-        expect(getGame().shotEvents).toMatchObject([{ x: 0.2, y: 0.7, period: '2', shotType: 'slap', outcome: 'save' }]);
-    });
-
-    it('records nothing when it is cancelled', async () => {
-        await renderLiveRink();
-
-        await tapRink();
-        await pressButton('Cancel');
-
-        expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
-        expect(getTotals()).toContain('Shots: 0');
-    });
-
-    if (Platform.OS === 'android') {
-        it('closes for the back button', async () => {
-            const addListener = jest.spyOn(BackHandler, 'addEventListener');
-            await renderLiveRink();
-            await tapRink();
-            const [, latestListener] = addListener.mock.lastCall!;
-
-            await act(async () => expect(latestListener()).toBe(true));
-
-            expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
-        });
-    }
-
-    it('records one shot for a double tap on Save', async () => {
-        await renderLiveRink();
-        await tapRink();
-        const saveButton = screen.getByRole('button', { name: 'Save' });
-
-        await act(async () => {
-            fireEvent.press(saveButton);
-            fireEvent.press(saveButton);
-        });
-
-        expect(getTotals()).toContain('Shots: 1');
-    });
-
-    it('uses the second location when the rink is tapped again', async () => {
-        const { getGame } = await renderLiveRink();
-
-        await tapRink(0.2, 0.7);
-        await tapRink(0.6, 0.9);
-        await pressButton('Save');
-
-        expect(getGame().shotEvents).toMatchObject([{ x: 0.6, y: 0.9 }]);
-    });
-
-    it('mirrors a location beyond the far blue line on request', async () => {
-        const { getGame } = await renderLiveRink();
-
-        await tapRink(0.2, 0.15);
-        await pressButton('Move to my end');
-        await pressButton('Save');
-
-        expect(getGame().shotEvents).toMatchObject([{ x: 0.8, y: 0.85 }]);
-    });
-
-    it.each([
-        ['Save', 1, 0],
-        ['Goal', 0, 1],
-    ] as const)('plays the haptic of a %s', async (outcome, impactCount, notificationCount) => {
-        await renderLiveRink();
-
-        await logShot(outcome);
-
-        expect(impactAsync).toHaveBeenCalledTimes(impactCount);
-        expect(notificationAsync).toHaveBeenCalledTimes(notificationCount);
-    });
-
-    it('refuses the 301st shot and states the limit', async () => {
-        await renderLiveRink({ shotEvents: buildShots(300, 0, { x: null, y: null }) });
-
-        await logShot('Save');
-
-        expect(screen.getByText('A game can have up to 300 shots')).toBeOnTheScreen();
-        expect(getTotals()).toContain('Shots: 300');
     });
 });
 
@@ -217,13 +120,49 @@ it('offers P1, P2 and OT in a two-period game', async () => {
     expect(screen.getByLabelText('Period')).toHaveTextContent('P1P2OT');
 });
 
-it('holds the wake lock only while it is open', async () => {
-    const { phone } = await renderLiveRink();
-    expect(phone.wakeLock.isAcquired).toBe(true);
+describe('the wake lock', () => {
+    it('is acquired while the rink is open', async () => {
+        const { phone } = await renderLiveRink();
 
-    await pressButton('Back');
+        expect(phone.wakeLock.isAcquired).toBe(true);
+    });
 
-    expect(phone.wakeLock.isAcquired).toBe(false);
+    it.each(['Back', 'End game'])('is released after "%s"', async (label) => {
+        const { phone } = await renderLiveRink();
+
+        await pressButton(label);
+
+        expect(phone.wakeLock.isAcquired).toBe(false);
+    });
+
+    it('is acquired again on return from the shot list', async () => {
+        const { phone } = await renderLiveRink();
+
+        await pressButton('Shots');
+        await pressButton('Back');
+
+        expect(phone.wakeLock.isAcquired).toBe(true);
+    });
+});
+
+describe('on a tablet', () => {
+    beforeEach(() => setWindowSize('tablet'));
+
+    it('lists the latest shot first', async () => {
+        await renderLiveRink({ shotEvents: buildShots(1, 0) });
+
+        await logShot('Goal');
+
+        expect(screen.getAllByRole('button', { name: /^Shot \d/ })[0]).toHaveAccessibleName('Shot 2, Goal, P1, In close');
+    });
+
+    it('opens the edit sheet from the list', async () => {
+        await renderLiveRink({ shotEvents: buildShots(2, 0) });
+
+        await pressButton(/^Shot 1,/);
+
+        expect(screen.getByRole('heading', { name: 'Edit shot 1' })).toBeOnTheScreen();
+    });
 });
 
 it('opens the game details from its menu', async () => {

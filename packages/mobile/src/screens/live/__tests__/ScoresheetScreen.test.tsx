@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
 
-import { act, screen } from '@testing-library/react-native';
-
-import { buildShot, buildShots } from '../../../../../shared/src/__tests__/builders';
+import { buildShots } from '../../../../../shared/src/__tests__/builders';
 import { getTotals, renderGameScreen } from '../../../../test/gameScreens';
-import { advanceTime, enterText, pressButton, pressControl } from '../../../../test/renderApp';
+import { enterText, pressButton, pressControl } from '../../../../test/renderApp';
 import { SCHEDULED_GAME } from '../../../../test/singleGameCareer';
 
 const NO_LOCATION = { x: null, y: null };
@@ -49,12 +47,10 @@ it('deletes only shots with no location when a total is lowered', async () => {
 });
 
 it('keeps a shot that another phone adds to an unedited period while the form is open', async () => {
-    const { phone, owner, gameId, getGame } = await renderGameScreen('/scoresheet');
+    const { getGame, recordShotOnServer } = await renderGameScreen('/scoresheet');
     await enterCounts({ 'P1 shots': '2' });
-    const otherShot = buildShot({ ...NO_LOCATION, id: randomUUID(), gameId, period: '3' });
 
-    await act(async () => phone.server.seedRecords(owner.user.id, { shots: [otherShot] }));
-    await advanceTime();
+    await recordShotOnServer({ ...NO_LOCATION, period: '3' });
     await pressButton('Save totals');
 
     expect(getGame().shotEvents.map((shot) => shot.period)).toEqual(['1', '1', '3']);

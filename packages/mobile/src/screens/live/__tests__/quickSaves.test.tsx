@@ -1,24 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildShot } from '../../../../../shared/src/__tests__/builders';
-import { countMarkers, getTotals, layOutRinks, renderGameScreen, tapRink } from '../../../../test/gameScreens';
+import { countMarkers, getTotals, layOutRinks, renderLiveRink, tapRink } from '../../../../test/gameScreens';
 import { advanceTime, pressButton, pressControl, restartApp } from '../../../../test/renderApp';
-import { LIVE_GAME } from '../../../../test/singleGameCareer';
 
-async function renderWithQuickSaves(options = {}) {
-    const app = await renderGameScreen('/live', { ...LIVE_GAME, ...options });
+async function renderQuickSaveRink(options = {}) {
+    const app = await renderLiveRink(options);
     await pressControl('switch', 'Quick saves');
     return app;
 }
 
 it('is off by default', async () => {
-    await renderGameScreen('/live', LIVE_GAME);
+    await renderLiveRink();
 
     expect(screen.getByRole('switch', { name: 'Quick saves' })).not.toBeChecked();
 });
 
 it('stays on after a restart', async () => {
-    const { phone, url } = await renderWithQuickSaves();
+    const { phone, url } = await renderQuickSaveRink();
 
     await restartApp(phone, { url });
     layOutRinks();
@@ -27,7 +26,7 @@ it('stays on after a restart', async () => {
 });
 
 it('logs 30 located shots with 3 goals in 33 taps', async () => {
-    await renderWithQuickSaves();
+    await renderQuickSaveRink();
     const tenShotsWithOneGoal = [...Array(10).fill(() => tapRink()), () => pressButton('It was a goal')];
     const taps = [...tenShotsWithOneGoal, ...tenShotsWithOneGoal, ...tenShotsWithOneGoal];
 
@@ -41,7 +40,7 @@ it('logs 30 located shots with 3 goals in 33 taps', async () => {
 });
 
 it('records a rebound a third of a second later as its own shot', async () => {
-    await renderWithQuickSaves();
+    await renderQuickSaveRink();
 
     await tapRink();
     await advanceTime(333);
@@ -51,7 +50,7 @@ it('records a rebound a third of a second later as its own shot', async () => {
 });
 
 it('adds a type to the latest shot only', async () => {
-    const { getGame } = await renderWithQuickSaves();
+    const { getGame } = await renderQuickSaveRink();
 
     await tapRink();
     await tapRink();
@@ -61,7 +60,7 @@ it('adds a type to the latest shot only', async () => {
 });
 
 it('mirrors a save beyond the far blue line on request', async () => {
-    const { getGame } = await renderWithQuickSaves();
+    const { getGame } = await renderQuickSaveRink();
 
     await tapRink(0.2, 0.15);
     await pressButton('Move to my end');
@@ -70,7 +69,7 @@ it('mirrors a save beyond the far blue line on request', async () => {
 });
 
 it('clears the net zone when a goal is turned back into a save', async () => {
-    const { getGame } = await renderWithQuickSaves();
+    const { getGame } = await renderQuickSaveRink();
     await tapRink();
     await pressButton('It was a goal');
     await pressControl('checkbox', 'Five-hole');
@@ -81,7 +80,7 @@ it('clears the net zone when a goal is turned back into a save', async () => {
 });
 
 it('does not offer to change a shot from another phone', async () => {
-    await renderWithQuickSaves({ shotEvents: [buildShot({ deviceId: '00000000-0000-4000-8000-00000000000b' })] });
+    await renderQuickSaveRink({ shotEvents: [buildShot({ deviceId: '00000000-0000-4000-8000-00000000000b' })] });
 
     expect(screen.queryByRole('button', { name: 'It was a goal' })).toBeNull();
 });

@@ -1,15 +1,23 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildShot, buildShots } from '../../../../../shared/src/__tests__/builders';
-import { getTotals, layOutRinks, logShot, longPressRink, renderGameScreen, tapRink } from '../../../../test/gameScreens';
-import { pressButton, pressControl } from '../../../../test/renderApp';
+import {
+    getTotals,
+    layOutRinks,
+    logShot,
+    longPressRink,
+    renderGameScreen,
+    renderLiveRink,
+    tapRink,
+} from '../../../../test/gameScreens';
+import { advanceTime, pressButton, pressControl } from '../../../../test/renderApp';
 import { LIVE_GAME } from '../../../../test/singleGameCareer';
 
 describe('on the rink', () => {
-    const renderWithOneSave = () => renderGameScreen('/live', { ...LIVE_GAME, shotEvents: [buildShot({ x: 0.5, y: 0.85 })] });
+    const renderRinkWithOneSave = () => renderLiveRink({ shotEvents: [buildShot({ x: 0.5, y: 0.85 })] });
 
     it('opens only the edit sheet for a long press on a marker', async () => {
-        const { getGame } = await renderWithOneSave();
+        const { getGame } = await renderRinkWithOneSave();
 
         await longPressRink(0.52, 0.86);
 
@@ -18,8 +26,8 @@ describe('on the rink', () => {
         expect(getGame().shots).toBe(1);
     });
 
-    it('treats a long press on open ice as a tap', async () => {
-        await renderWithOneSave();
+    it('treats a long press away from every marker as a tap', async () => {
+        await renderRinkWithOneSave();
 
         await longPressRink(0.2, 0.65);
 
@@ -27,7 +35,7 @@ describe('on the rink', () => {
     });
 
     it('records a new shot for a tap on a marker', async () => {
-        await renderWithOneSave();
+        await renderRinkWithOneSave();
 
         await logShot('Save');
 
@@ -35,7 +43,7 @@ describe('on the rink', () => {
     });
 
     it('changes the outcome, type, period, net zone and location', async () => {
-        const { getGame } = await renderWithOneSave();
+        const { getGame } = await renderRinkWithOneSave();
         await longPressRink();
         layOutRinks();
 
@@ -52,8 +60,21 @@ describe('on the rink', () => {
         ]);
     });
 
+    it('keeps a field that another phone changes while the sheet is open', async () => {
+        const { phone, owner, getGame } = await renderRinkWithOneSave();
+        await longPressRink();
+        await pressControl('checkbox', 'Backhand');
+        const goal = { ...getGame().shotEvents[0], outcome: 'goal', updatedAt: new Date('2027-01-16T16:31').toISOString() };
+
+        await act(async () => phone.server.seedRecords(owner.user.id, { shots: [goal] }));
+        await advanceTime();
+        await pressButton('Update shot');
+
+        expect(getGame().shotEvents).toMatchObject([{ outcome: 'goal', shotType: 'backhand' }]);
+    });
+
     it('discards the edits on Cancel', async () => {
-        await renderWithOneSave();
+        await renderRinkWithOneSave();
         await longPressRink();
 
         await pressControl('radio', 'Goal');
@@ -63,7 +84,7 @@ describe('on the rink', () => {
     });
 
     it('deletes the shot after a confirmation that names it', async () => {
-        await renderWithOneSave();
+        await renderRinkWithOneSave();
         await longPressRink();
 
         await pressButton('Delete shot');
@@ -84,16 +105,19 @@ describe('in the shot list', () => {
         expect(getGame().shotEvents.map((shot) => shot.period)).toEqual(['1', '1', '2', '2']);
     });
 
-    it('selects the period that the latest shots were moved to', async () => {
-        await renderGameScreen('/live', { ...LIVE_GAME, shotEvents: buildShots(4, 0) });
-        await pressControl('radio', /^P1/);
+    it.each([
+        ['P1, 4 shots', 'P2, 2 shots'],
+        ['P3, 0 shots', 'P3, 0 shots'],
+    ])('with "%s" selected, a move to P2 leaves "%s" selected', async (initialLabel, expectedLabel) => {
+        await renderLiveRink({ shotEvents: buildShots(4, 0) });
+        await pressControl('radio', initialLabel);
         await pressButton('Shots');
 
         await pressButton(/^Shot 3/);
         await pressButton('Move this and later shots to P2');
         await pressButton('Back');
 
-        expect(screen.getByRole('radio', { name: 'P2, 2 shots' })).toBeChecked();
+        expect(screen.getByRole('radio', { name: expectedLabel })).toBeChecked();
     });
 
     it('adds a shot by named area', async () => {
