@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { GameWithShots, ShotEvent } from '@creasebook/shared';
+import type { GameWithShots } from '@creasebook/shared';
 import type { Page } from '@playwright/test';
 
 import { generateCareer } from '../../packages/mobile/dev/demo/generateCareer';
@@ -12,7 +12,6 @@ const { games } = generateCareer({ ownerId: randomUUID(), gameCount: 20 });
 const SHOTS = games.find((game) => game.shots > 20 && game.goalsAgainst > 1)!.shotEvents;
 
 interface GameOptions extends Partial<GameWithShots> {
-    shotEvents?: ShotEvent[];
     isViewer?: boolean;
 }
 
@@ -26,6 +25,7 @@ async function openGame(page: Page, subpath: string, { shotEvents = SHOTS, isVie
     await signIn(page, account);
     await openRoute(page, `/game/${game.id}${subpath}`);
     await page.getByText(LONG_NAME).last().waitFor();
+    return { owner };
 }
 
 test('Live Rink', async ({ page }) => {
@@ -38,7 +38,9 @@ test('Live Rink', async ({ page }) => {
     await logShot(page, 'Goal');
     await captureScreen(page, 'live-net-prompt');
     await goOffline(page);
+    await captureScreen(page, 'live-net-prompt-offline');
     await tapRink(page, 0.32, 0.8);
+    await page.getByRole('checkbox', { name: 'Wrist' }).click();
     await captureScreen(page, 'live-sheet-offline');
 });
 
@@ -101,8 +103,7 @@ test('From scoresheet', async ({ page }) => {
 test('Game Summary', async ({ page }) => {
     await openGame(page, '');
     await captureScreen(page, 'summary');
-    await page.getByText('Shot by shot').scrollIntoViewIfNeeded();
-    await captureScreen(page, 'summary-net');
+    await captureScreen(page, 'summary-net', page.getByText('Five-hole'));
     await pressButton(page, 'Edit game');
     await captureScreen(page, 'summary-menu');
     await pressButton(page, /Delete game/);
@@ -135,6 +136,26 @@ test('Follow live after the game has ended', async ({ page }) => {
     await openGame(page, '/follow', { isViewer: true });
     await goOffline(page);
     await captureScreen(page, 'follow-final-offline');
+});
+
+test('Follow live for a game that was not finished', async ({ page }) => {
+    await openGame(page, '/follow', { ...LIVE_GAME, startAt: '2025-01-11T16:30:00Z', shotEvents: [], isViewer: true });
+    await captureScreen(page, 'follow-not-finished');
+});
+
+test('Follow live after the viewer is revoked', async ({ page }) => {
+    const { owner } = await openGame(page, '/follow', { ...LIVE_GAME, isViewer: true });
+    const { data: links } = await owner.client.get('/shares');
+    await owner.client.delete(`/shares/${links.results[0].id}`);
+    await page.getByRole('heading', { name: 'No access' }).waitFor();
+    await captureScreen(page, 'follow-no-access');
+});
+
+test('a game that is not downloaded yet', async ({ page }) => {
+    await page.route('**/sync', (route) => route.abort());
+    await signIn(page, await createAccount());
+    await openRoute(page, `/game/${randomUUID()}`);
+    await captureScreen(page, 'summary-not-downloaded');
 });
 
 test('an unknown game', async ({ page }) => {

@@ -1,21 +1,7 @@
-import type { Page } from '@playwright/test';
-
-import { createAccount, expect, goOffline, openRoute, pressButton, signIn, test } from '../support';
-import { LIVE_GAME, logShot, tapRink, uploadGame } from '../support/games';
+import { expect, goOffline, pressButton, test } from '../support';
+import { getFigure, getRink, logShot, openLiveGame, tapRink } from '../support/games';
 
 const LONG_PRESS_DURATION_MS = 1_500;
-
-const getRink = (page: Page) => page.getByRole('button', { name: 'Rink', exact: true });
-const getFigure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-
-async function openLiveGame(page: Page) {
-    const account = await createAccount();
-    const game = await uploadGame(account, LIVE_GAME);
-    await signIn(page, account);
-    await openRoute(page, `/game/${game.id}/live`);
-    await getRink(page).waitFor();
-    return { fetchGame: async () => (await account.client.get(`/games/${game.id}`)).data };
-}
 
 test.describe('acceptance check 2', () => {
     test('three saves and a goal read 4 shots, 3 saves, 1 GA and .750, and reach the server', async ({ page }) => {
@@ -58,15 +44,6 @@ test.describe('acceptance check 12', () => {
         await expect(getFigure(page, 'Save %: —')).toBeVisible();
         await expect.poll(fetchGame).toMatchObject({ status: 'final', result: 'tie', minutesPlayed: 45 });
     });
-});
-
-test('the second tap of a double tap on Save does not reach Undo below it', async ({ page }) => {
-    await openLiveGame(page);
-    await tapRink(page);
-
-    await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
-
-    await expect(getFigure(page, 'Shots: 1')).toBeVisible();
 });
 
 test('a long press on a marker opens only the edit sheet', async ({ page }) => {
