@@ -17,7 +17,7 @@ function compareCreationOrder(first: OrderedShot, second: OrderedShot): number {
 
 /** Returns a copy ordered by `startAt`, then `id`: oldest first. */
 export function sortGames<T extends OrderedGame>(games: readonly T[]): T[] {
-    // This runs after every recorded shot, so each startAt is parsed once instead of in every comparison.
+    // Each startAt is parsed once instead of in every comparison.
     return games
         .map((game) => ({ game, startTimeMs: Date.parse(game.startAt) }))
         .sort((first, second) => first.startTimeMs - second.startTimeMs || compareStrings(first.game.id, second.game.id))

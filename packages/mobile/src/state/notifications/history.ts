@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** Times are milliseconds since the epoch. The reminder counts as delivered once `remindAtMs` has passed. */
 const reminderRecordSchema = z.object({ gameId: z.string(), startAtMs: z.number(), remindAtMs: z.number() });
 
-/** What this phone has told one user, stored so that a restart repeats nothing. */
+/** One user's handled alerts and reminders on this phone. It is persisted, so that a restart repeats none. */
 export const notificationHistorySchema = z.object({
     /** False from sign-in until the first download of alerts, which announces none of them. */
     hasAlertBaseline: z.boolean(),

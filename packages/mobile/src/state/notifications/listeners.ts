@@ -1,4 +1,4 @@
-import { isAnyOf } from '@reduxjs/toolkit';
+import { type Action, isAnyOf } from '@reduxjs/toolkit';
 
 import { announceLocalBadges, announceServerAlerts } from './alerts';
 import { offerPermissionPrompt, registerDevice } from './permission';
@@ -9,7 +9,7 @@ import { permissionPromptRequested, permissionRead } from './slice';
 import type { CacheScope } from '../../storage';
 import { celebrationEnded } from '../achievements';
 import { appForegrounded, appStarted, connectionRestored } from '../lifecycle';
-import { isLocalChange, pageReceived, selectProfileFinalGames } from '../records';
+import { isLocalChange, pageReceived, selectGame, selectProfileFinalGames, shotsChanged } from '../records';
 import { profileEdited, signedIn } from '../session';
 import { syncSucceeded } from '../sync';
 import type { AppStartListening, RootState } from '../types';
@@ -17,6 +17,17 @@ import type { AppStartListening, RootState } from '../types';
 function haveFinalGamesChanged(state: RootState, previousState: RootState, { userId, ownerId }: CacheScope): boolean {
     // The selector reuses its latest result, so the previous state is read first.
     return selectProfileFinalGames(previousState, userId, ownerId) !== selectProfileFinalGames(state, userId, ownerId);
+}
+
+function isFinalGameEdit(action: Action, state: RootState, previousState: RootState): boolean {
+    // Listing the final games sorts the whole career, which would delay every recorded shot.
+    if (shotsChanged.match(action)) {
+        return selectGame(state, action.payload.ownerId, action.payload.gameId)?.status === 'final';
+    }
+    return (
+        isLocalChange(action) &&
+        haveFinalGamesChanged(state, previousState, { userId: action.payload.ownerId, ownerId: action.payload.ownerId })
+    );
 }
 
 function addPermissionListeners(startListening: AppStartListening): void {
@@ -44,9 +55,7 @@ function addPermissionListeners(startListening: AppStartListening): void {
 
 function addAlertListeners(startListening: AppStartListening): void {
     startListening({
-        predicate: (action, state, previousState) =>
-            isLocalChange(action) &&
-            haveFinalGamesChanged(state, previousState, { userId: action.payload.ownerId, ownerId: action.payload.ownerId }),
+        predicate: isFinalGameEdit,
         effect: async (_action, { dispatch, getOriginalState, subscribe, unsubscribe }) => {
             const previousState = getOriginalState();
             // One gesture can dispatch several edits, such as removing a goal and adding another. Only their result counts.
@@ -77,9 +86,9 @@ export function addNotificationListeners(startListening: AppStartListening): voi
     });
 
     startListening({
-        predicate: (_action, state, previousState) =>
+        predicate: (action, state, previousState) =>
             state.notifications.systemPermission !== previousState.notifications.systemPermission ||
-            haveReminderInputsChanged(state, previousState),
+            (!shotsChanged.match(action) && haveReminderInputsChanged(state, previousState)),
         effect: (_action, { dispatch }) => dispatch(reconcileReminders()),
     });
 

@@ -33,8 +33,15 @@ function listCandidates(state: RootState): ReminderCandidate[] {
     });
 }
 
-/** False after a change to a live or final game, so recording a shot does not reconcile the reminders. */
+/** Returns false after a change to a live or final game. */
 export function haveReminderInputsChanged(state: RootState, previousState: RootState): boolean {
+    if (
+        state.records === previousState.records &&
+        state.session === previousState.session &&
+        state.sharing === previousState.sharing
+    ) {
+        return false;
+    }
     const candidates = listCandidates(state);
     const previousCandidates = listCandidates(previousState);
     return (

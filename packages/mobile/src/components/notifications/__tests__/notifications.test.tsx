@@ -1,9 +1,7 @@
 import { buildGame, buildShots } from '@creasebook/shared/src/__tests__/builders';
-import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
-import { advanceTime, enterText, pickDateTime, pressButton, renderApp, restartApp } from '../../../../test/renderApp';
+import { advanceTime, chooseOption, enterText, pickDateTime, pressButton, renderApp, restartApp } from '../../../../test/renderApp';
 import { SCHEDULED_GAME } from '../../../../test/singleGameCareer';
 import type { TestPhone } from '../../../../test/TestPhone';
 import { seedGoaltender } from '../../../screens/achievements/__tests__/seedGoaltender';
@@ -76,7 +74,7 @@ describe('tapping a notification', () => {
             expect(getPathname()).toBe('/home');
         });
 
-        it('does the same from a cold start', async () => {
+        it('switches profile and opens the game from a cold start', async () => {
             const { phone, target } = await renderSecondProfile();
             screen.unmount();
             await tapNotification(phone, target);
@@ -136,12 +134,7 @@ describe('Settings', () => {
     it('moves the reminder when the lead time changes', async () => {
         const { phone } = await renderSettings('granted');
 
-        if (Platform.OS === 'ios') {
-            await pressButton(/^Reminder lead time/);
-        }
-        const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === 'Reminder lead time');
-        fireEvent(picker!, 'valueChange', '24');
-        await advanceTime();
+        await chooseOption('Reminder lead time', '24 hours');
 
         expect([...phone.push.scheduledReminders.values()]).toMatchObject([{ at: new Date('2026-09-30T12:00') }]);
     });

@@ -10,6 +10,14 @@ const RETRY_INTERVAL_MS = 60_000;
 
 beforeEach(installFakeClock);
 
+async function startAppWithOneGoalGame() {
+    const { app } = await startSignedInApp();
+    const gameId = await app.runThunk(addGame('2027-01-16T08:00', 'live'));
+    const [, goal] = await app.runThunk(recordShots(gameId, [SAVE, { ...SAVE, outcome: 'goal' }]));
+    await app.runThunk(endGame(gameId, { result: 'win', minutesPlayed: 45 }));
+    return { app, gameId, goal };
+}
+
 describe('the logging phone', () => {
     it("presents one notification for a game's badges, and ignores the server's copies", async () => {
         const { app, account } = await startSignedInApp();
@@ -75,11 +83,17 @@ describe('the logging phone', () => {
         expect(app.listDeliveredNotifications()).toHaveLength(1);
     });
 
+    it("alerts offline when a final game's only goal is deleted", async () => {
+        const { app, gameId, goal } = await startAppWithOneGoalGame();
+        app.phone.goOffline();
+
+        await app.runThunk(deleteShots(gameId, [goal.id]));
+
+        expect(app.listDeliveredNotifications()).toMatchObject([{ body: 'Shutout · First career shutout' }]);
+    });
+
     it('does not alert for a shutout that exists only between the edits of one gesture', async () => {
-        const { app } = await startSignedInApp();
-        const gameId = await app.runThunk(addGame('2027-01-16T08:00', 'live'));
-        const [, goal] = await app.runThunk(recordShots(gameId, [SAVE, { ...SAVE, outcome: 'goal' }]));
-        await app.runThunk(endGame(gameId, { result: 'win', minutesPlayed: 45 }));
+        const { app, gameId, goal } = await startAppWithOneGoalGame();
 
         await app.runThunk((dispatch) => {
             dispatch(deleteShots(gameId, [goal.id]));
