@@ -3,7 +3,17 @@ import type { Page } from '@playwright/test';
 
 import { linkViewer, uploadCareer } from '../../packages/mobile/dev/demo/seedClient';
 import { buildCareer, buildGame, buildShots } from '../../packages/shared/src/__tests__/builders';
-import { captureScreen, createAccount, createAccountWithCareer, LONG_NAME, openRoute, pressButton, signIn, test } from '../support';
+import {
+    captureScreen,
+    createAccount,
+    createAccountWithCareer,
+    goOffline,
+    LONG_NAME,
+    openRoute,
+    pressButton,
+    signIn,
+    test,
+} from '../support';
 
 async function openAnalytics(page: Page, games: GameWithShots[]) {
     const account = await createAccount();
@@ -18,8 +28,7 @@ async function captureTab(page: Page, tab: string, name: string) {
 }
 
 async function captureTabEnd(page: Page, name: string) {
-    await page.getByText('How save % and GAA work').scrollIntoViewIfNeeded();
-    await captureScreen(page, name);
+    await captureScreen(page, name, page.getByText('How save % and GAA work'));
 }
 
 test.describe('Analytics with two seasons', () => {
@@ -40,8 +49,9 @@ test.describe('Analytics with two seasons', () => {
         await captureTabEnd(page, 'analytics-heat-map-end');
         await page.getByLabel('Goals only').click();
         await pressButton(page, 'Full rink');
-        await pressButton(page, /^19 ft from the goal line, 7 ft left/);
-        await captureScreen(page, 'analytics-heat-map-goals');
+        const cell = page.getByRole('button', { name: /^19 ft from the goal line, 7 ft left/ });
+        await cell.click();
+        await captureScreen(page, 'analytics-heat-map-goals', cell);
     });
 
     test('Compare', async ({ page }) => {
@@ -69,6 +79,12 @@ test('Analytics with no shots', async ({ page }) => {
     await openAnalytics(page, [buildGame([])]);
     await captureTab(page, 'Trend', 'analytics-no-shots-trend');
     await captureTab(page, 'Periods', 'analytics-no-shots-periods');
+});
+
+test('Analytics offline', async ({ page }) => {
+    await openAnalytics(page, [buildGame(buildShots(18, 2)), buildGame(buildShots(24, 1))]);
+    await goOffline(page);
+    await captureScreen(page, 'analytics-offline');
 });
 
 test('Analytics with 500 games', async ({ page }) => {

@@ -11,7 +11,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test.describe('acceptance check 10', () => {
-    test('Compare shows the hand-calculated save percentage and GAA of both seasons', async ({ page }) => {
+    test('Compare shows the independently calculated save percentage and GAA of both seasons', async ({ page }) => {
         await page.getByRole('tab', { name: 'Compare' }).click();
 
         await expect(page.getByLabel('Save %: .875 versus .913, .038 better')).toBeVisible();
@@ -25,6 +25,14 @@ test('a tapped trend point leads to its Game Summary', async ({ page }) => {
     await pressButton(page, /^vs Valley Storm/);
 
     await expect(page.getByRole('heading', { name: 'vs Valley Storm' })).toBeVisible();
+});
+
+test('Analytics shows the cached games after an offline restart', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Trend' }).waitFor();
+    await goOffline(page);
+    await page.reload();
+
+    await expect(page.getByLabel('Overall: 80 shots, 73 saves, 7 goals, save percentage .913')).toBeVisible();
 });
 
 test('the season filter recalculates while offline', async ({ page }) => {

@@ -61,12 +61,12 @@ export function describeCellPosition({ bounds }: HeatMapCell): string {
     return `${depth} ft from the goal line, ${Math.abs(lateral)} ft ${lateral < 0 ? 'left' : 'right'} of centre`;
 }
 
-/** Names the busiest cell, or says why the map is empty. */
+/** Describes the cell with the maximum count, or the reason that the map is empty. */
 export function describeHeatMap(heatMap: HeatMapData, metric: HeatMapMetric): string {
     const noun = METRIC_NOUNS[metric];
-    const busiestCell = maxBy(heatMap.cells, (cell) => cell.count);
-    if (busiestCell) {
-        return `The most ${noun}s came from ${describeCellPosition(busiestCell)}`;
+    const maxCountCell = maxBy(heatMap.cells, (cell) => cell.count);
+    if (maxCountCell) {
+        return `The most ${noun}s came from ${describeCellPosition(maxCountCell)}`;
     }
     return heatMap.outsideViewCount + heatMap.noLocationCount > 0 ? `No ${noun}s to show here` : `No ${noun}s against`;
 }

@@ -12,10 +12,10 @@ import { uniqBy } from 'es-toolkit';
 import moment from 'moment';
 
 const MARGIN = { top: 12, right: 4, bottom: 26, left: 38 };
-const PLOT_PADDING = 18;
+const PLOT_PADDING = 22;
 const MIN_DATE_LABEL_SPACING = 60;
 const VALUE_TICK_COUNT = 4;
-/** The axis starts at .800 or lower, so that one goal does not look like a large swing. */
+/** The axis starts at .800 or lower, so that the scale does not exaggerate one goal. */
 const MAX_AXIS_START_THOUSANDTHS = 800;
 
 /** With less width per game the markers would overlap, so they shrink and the line between them is omitted. */
@@ -23,7 +23,7 @@ const MIN_SPARSE_SPACING = 6;
 const SPARSE_STYLE = { markerDiameter: 7, markerOpacity: 1, averageWidth: 3 };
 const DENSE_STYLE = { markerDiameter: 3.5, markerOpacity: 0.55, averageWidth: 1.5 };
 
-export interface AxisTick {
+interface AxisTick {
     position: number;
     label: string;
 }
@@ -33,6 +33,8 @@ export interface TrendLayout {
     plot: { left: number; right: number; top: number; bottom: number };
     valueTicks: AxisTick[];
     dateTicks: AxisTick[];
+    /** A horizontal line at each value tick. */
+    gridPath: string;
     /** One entry per trend point. */
     markers: Point[];
     /** All markers as one path of tiny segments, which round line caps turn into dots. */
@@ -53,7 +55,7 @@ function getThousandths(totals: ShotTotals): number {
 
 function getDateFormat(points: readonly TrendPoint[]): string {
     const monthCount = moment(points.at(-1)?.game.startAt).diff(points[0]?.game.startAt, 'months');
-    return monthCount < 12 ? 'MMM D' : 'MMM ’YY';
+    return monthCount < 12 ? 'MMM D' : 'MMM YYYY';
 }
 
 /** Labels evenly spaced games, counted back from the latest. */
@@ -76,12 +78,14 @@ export function calculateTrendLayout(points: readonly TrendPoint[], size: Size):
     const getY = scaleLinear([lowestValue, 1000], [plot.bottom, plot.top]).nice(VALUE_TICK_COUNT);
     const markers = points.map((point, index) => ({ x: getX(index), y: getY(getThousandths(point.game)) }));
     const averages = points.map((point, index) => ({ x: getX(index), y: getY(getThousandths(point.rollingTotals)) }));
+    const valueTicks = getY.ticks(VALUE_TICK_COUNT).map((value) => ({ position: getY(value), label: formatThousandths(value) }));
     const isDense = (plot.right - plot.left) / points.length < MIN_SPARSE_SPACING;
 
     return {
         plot,
-        valueTicks: getY.ticks(VALUE_TICK_COUNT).map((value) => ({ position: getY(value), label: formatThousandths(value) })),
+        valueTicks,
         dateTicks: calculateDateTicks(points, getX),
+        gridPath: valueTicks.map(({ position }) => `M${plot.left} ${position}H${plot.right}`).join(''),
         markers,
         markersPath: markers.map((marker) => `M${marker.x.toFixed(1)} ${marker.y.toFixed(1)}h0.01`).join(''),
         gameLinePath: buildLinePath(isDense ? [] : markers) ?? '',

@@ -12,17 +12,16 @@ export interface TrendSectionContent {
 
 const CHART_SIZE = { width: 680, height: 190 };
 
-function renderAxes({ plot, valueTicks, dateTicks }: TrendLayout): Markup {
+function renderAxes({ plot, valueTicks, dateTicks, gridPath }: TrendLayout): Markup {
     const valueAxis = valueTicks.map(
-        ({ position, label }) => html`
-            <path d="M${plot.left} ${position}H${plot.right}" stroke="${colors.outlineVariant}" />
-            <text x="${plot.left - 6}" y="${position + 4}" text-anchor="end">${label}</text>
-        `
+        ({ position, label }) => html`<text x="${plot.left - 6}" y="${position + 4}" text-anchor="end">${label}</text>`
     );
     const dateAxis = dateTicks.map(
         ({ position, label }) => html`<text x="${position}" y="${plot.bottom + 20}" text-anchor="middle">${label}</text>`
     );
-    return html`<g font-size="11" fill="${colors.onSurfaceVariant}">${valueAxis}${dateAxis}</g>`;
+    return html`<g font-size="11" fill="${colors.onSurfaceVariant}"
+        ><path d="${gridPath}" stroke="${colors.outlineVariant}" />${valueAxis}${dateAxis}</g
+    >`;
 }
 
 function renderSeries({ gameLinePath, averagePath, markersPath, style }: TrendLayout): Markup {

@@ -1,6 +1,6 @@
 import { calculateTrend } from '@creasebook/shared';
 
-import { buildCareer, buildGame, buildShots } from '../../../../shared/src/__tests__/builders';
+import { buildCareer, buildGame, buildShots } from '@creasebook/shared/src/__tests__/builders';
 import { calculateTrendLayout } from '../trendLayout';
 
 const TYPICAL_GAME = buildGame(buildShots(9, 1));
@@ -34,7 +34,7 @@ describe('calculateTrendLayout', () => {
     });
 
     it('labels months and years when the games span over a year', () => {
-        expect(calculateLayout(Array(500).fill(TYPICAL_GAME)).dateTicks.at(-1).label).toBe('Feb ’27');
+        expect(calculateLayout(Array(500).fill(TYPICAL_GAME)).dateTicks.at(-1).label).toBe('Feb 2027');
     });
 
     it('omits the line between games when there are too many to tell apart', () => {

@@ -6,7 +6,7 @@ import { useShareReport } from '../../hooks/useShareReport';
 import { useAppTheme } from '../../styles';
 import { Icon, ListRow, RowGroup } from '../common';
 
-/** The rows that end every tab: the explanation of the statistics and, when `season` is set, its report. */
+/** The rows below every tab: the explanation of the statistics and, when `season` is set, its report. */
 export function AnalyticsLinks({ games, season }: { games: readonly GameWithShots[]; season?: Season }): ReactElement {
     const { colors } = useAppTheme();
     const { shareSeasonReport } = useShareReport();

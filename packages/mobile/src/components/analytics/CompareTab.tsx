@@ -16,10 +16,9 @@ interface CompareTabProps {
     seasons: readonly Season[];
     /** The final games of every season. */
     games: readonly GameWithShots[];
-    footer: ReactNode;
 }
 
-export function CompareTab({ seasons, games, footer }: CompareTabProps): ReactElement {
+export function CompareTab({ seasons, games }: CompareTabProps): ReactElement {
     const [chosenIds, setChosenIds] = useState<{ left?: string; right?: string }>({});
     const right = seasons.find((season) => season.id === chosenIds.right) ?? seasons[0];
     const otherSeasons = seasons.filter((season) => season !== right);
@@ -40,21 +39,22 @@ export function CompareTab({ seasons, games, footer }: CompareTabProps): ReactEl
     const chooseLeftSeason = (id: string): void => setChosenIds({ left: id, right: id === right.id ? left.id : right.id });
     const chooseRightSeason = (id: string): void => setChosenIds({ left: id === left.id ? right.id : left.id, right: id });
     const pickers = (
-        <View style={styles.pair}>
+        <View style={styles.row}>
             <Select label="First season" options={options} value={left.id} onChange={chooseLeftSeason} style={styles.picker} />
             <Select label="Second season" options={options} value={right.id} onChange={chooseRightSeason} style={styles.picker} />
         </View>
     );
-    return <SeasonComparison left={left} right={right} games={games} header={pickers} footer={footer} />;
+    return <SeasonComparison left={left} right={right} games={games} header={pickers} />;
 }
 
-interface SeasonComparisonProps extends Pick<CompareTabProps, 'games' | 'footer'> {
+interface SeasonComparisonProps {
+    games: readonly GameWithShots[];
     left: Season;
     right: Season;
     header: ReactNode;
 }
 
-function SeasonComparison({ left, right, games, header, footer }: SeasonComparisonProps): ReactElement {
+function SeasonComparison({ left, right, games, header }: SeasonComparisonProps): ReactElement {
     const leftGames = useFilteredGames(games, left.id);
     const rightGames = useFilteredGames(games, right.id);
     const totalRows = useMemo(() => buildTotalsComparison(leftGames, rightGames), [leftGames, rightGames]);
@@ -74,13 +74,12 @@ function SeasonComparison({ left, right, games, header, footer }: SeasonComparis
                     <ComparisonTable title="Save % by period" rows={periodRows} />
                     <Card>
                         <SectionHeader title="Where the shots came from" />
-                        <View style={styles.pair}>
+                        <View style={styles.row}>
                             <SeasonHeatMap seasonName={left.name} games={leftGames} />
                             <SeasonHeatMap seasonName={right.name} games={rightGames} />
                         </View>
                         <HeatLegend />
                     </Card>
-                    {footer}
                 </>
             }
         />
@@ -88,6 +87,6 @@ function SeasonComparison({ left, right, games, header, footer }: SeasonComparis
 }
 
 const styles = StyleSheet.create({
-    pair: { flexDirection: 'row', gap: spacing.sm },
+    row: { flexDirection: 'row', gap: spacing.sm },
     picker: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { ComparisonRow, ComparisonValue } from './buildComparison';
+import type { ComparisonRow } from './buildComparison';
 import { MAX_CHROME_FONT_SCALE, spacing, useAppTheme } from '../../styles';
 import { Card, Figure, Overline, SecondaryText, SectionHeader } from '../common';
 
@@ -11,19 +11,23 @@ function describeRow({ label, left, right, difference }: ComparisonRow): string 
     return `${label}: ${left.text} versus ${right.text}${difference ? `, ${difference.text}` : ''}`;
 }
 
-function ValueCell({ value, side }: { value: ComparisonValue; side: 'left' | 'right' }): ReactElement {
+function RowDetails({ row: { left, right, difference } }: { row: ComparisonRow }): ReactElement {
     const { colors } = useAppTheme();
     return (
-        <View style={styles[side]}>
-            <Figure
-                size={26}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                color={side === 'left' ? colors.onSurfaceVariant : colors.onSurface}
+        <View style={styles.details}>
+            <SecondaryText variant="bodySmall" style={styles.leftCell}>
+                {left.caption}
+            </SecondaryText>
+            <Text
+                variant="labelMedium"
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                style={{ color: difference?.isBetter ? colors.win : colors.onSurfaceVariant }}
             >
-                {value.text}
-            </Figure>
-            {value.caption !== undefined && <SecondaryText variant="bodySmall">{value.caption}</SecondaryText>}
+                {difference?.text}
+            </Text>
+            <SecondaryText variant="bodySmall" style={styles.rightCell}>
+                {right.caption}
+            </SecondaryText>
         </View>
     );
 }
@@ -41,20 +45,20 @@ export function ComparisonTable({ title, rows }: { title?: string; rows: Compari
                     aria-label={describeRow(row)}
                     style={[styles.row, index > 0 && styles.dividedRow, { borderColor: colors.outlineVariant }]}
                 >
-                    <ValueCell value={row.left} side="left" />
-                    <View style={styles.label}>
-                        <Overline>{row.label}</Overline>
-                        {row.difference && (
-                            <Text
-                                variant="labelMedium"
-                                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-                                style={{ color: row.difference.isBetter ? colors.win : colors.onSurfaceVariant }}
-                            >
-                                {row.difference.text}
-                            </Text>
-                        )}
-                    </View>
-                    <ValueCell value={row.right} side="right" />
+                    <Figure
+                        size={26}
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        color={colors.onSurfaceVariant}
+                        style={styles.leftCell}
+                    >
+                        {row.left.text}
+                    </Figure>
+                    <Overline>{row.label}</Overline>
+                    <Figure size={26} numberOfLines={1} adjustsFontSizeToFit style={styles.rightCell}>
+                        {row.right.text}
+                    </Figure>
+                    {(row.left.caption !== undefined || row.difference !== undefined) && <RowDetails row={row} />}
                 </View>
             ))}
         </Card>
@@ -64,9 +68,9 @@ export function ComparisonTable({ title, rows }: { title?: string; rows: Compari
 const styles = StyleSheet.create({
     card: { gap: 0, paddingVertical: spacing.xs },
     titledCard: { paddingTop: spacing.md },
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs, paddingVertical: spacing.sm },
     dividedRow: { borderTopWidth: 1 },
-    label: { alignItems: 'center', gap: 2 },
-    left: { flex: 1, alignItems: 'flex-start' },
-    right: { flex: 1, alignItems: 'flex-end' },
+    details: { width: '100%', flexDirection: 'row', gap: spacing.xs },
+    leftCell: { flex: 1 },
+    rightCell: { flex: 1, textAlign: 'right' },
 });

@@ -12,6 +12,9 @@ interface HeatMapGridProps {
     view: RinkView;
 }
 
+/** Extends each cell's touch area over the gap between cells. */
+const CELL_GAP_HIT_SLOP = 1;
+
 /** The heat map with a button over each cell that has a count. Pressing one toggles its totals. */
 export function HeatMapGrid({ cells, view }: HeatMapGridProps): ReactElement {
     const { colors } = useAppTheme();
@@ -25,6 +28,7 @@ export function HeatMapGrid({ cells, view }: HeatMapGridProps): ReactElement {
                 <Pressable
                     key={cell.index}
                     role="button"
+                    hitSlop={CELL_GAP_HIT_SLOP}
                     aria-label={`${describeCellPosition(cell)}: ${describeTotals(cell)}`}
                     onPress={() => setSelectedIndex(cell === selectedCell ? null : cell.index)}
                     style={({ pressed }) => [

@@ -18,8 +18,13 @@ export function PeriodTable({ games }: { games: readonly GameWithShots[] }): Rea
                 <Overline numberOfLines={1} adjustsFontSizeToFit style={styles.periodCell}>
                     Period
                 </Overline>
-                {TOTALS_COLUMNS.map(({ label }) => (
-                    <Overline key={label} numberOfLines={1} adjustsFontSizeToFit style={styles.valueCell}>
+                {TOTALS_COLUMNS.map(({ label, relativeWidth }) => (
+                    <Overline
+                        key={label}
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        style={[styles.valueCell, { flex: relativeWidth }]}
+                    >
                         {label}
                     </Overline>
                 ))}
@@ -35,8 +40,14 @@ export function PeriodTable({ games }: { games: readonly GameWithShots[] }): Rea
                     <Figure size={20} style={styles.periodCell}>
                         {PERIOD_LABELS[totals.key]}
                     </Figure>
-                    {TOTALS_COLUMNS.map(({ label, formatValue }) => (
-                        <Figure key={label} size={20} numberOfLines={1} adjustsFontSizeToFit style={styles.valueCell}>
+                    {TOTALS_COLUMNS.map(({ label, relativeWidth, formatValue }) => (
+                        <Figure
+                            key={label}
+                            size={20}
+                            numberOfLines={1}
+                            adjustsFontSizeToFit
+                            style={[styles.valueCell, { flex: relativeWidth }]}
+                        >
                             {formatValue(totals)}
                         </Figure>
                     ))}
@@ -51,5 +62,5 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: spacing.sm },
     bodyRow: { borderTopWidth: 1 },
     periodCell: { flex: 1 },
-    valueCell: { flex: 1, textAlign: 'right' },
+    valueCell: { textAlign: 'right' },
 });

@@ -2,7 +2,7 @@ import { formatSavePercentage, type TrendPoint } from '@creasebook/shared';
 import { minBy } from 'es-toolkit';
 import { memo, type ReactElement, useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { calculateTrendLayout, type TrendLayout } from '../../charts';
 import { formatCount } from '../../formatting';
@@ -24,7 +24,10 @@ function describeTrend(points: readonly TrendPoint[]): string {
     const [firstAverage, lastAverage] = [points[0], points.at(-1)].map(
         (point) => point && formatSavePercentage(point.rollingTotals.saves, point.rollingTotals.shots)
     );
-    return `Save percentage in ${formatCount(points.length, 'game')}. The 5-game average went from ${firstAverage} to ${lastAverage}.`;
+    const subject = `Save percentage in ${formatCount(points.length, 'game')}`;
+    return points.length === 1
+        ? `${subject}: ${lastAverage}.`
+        : `${subject}. The 5-game average went from ${firstAverage} to ${lastAverage}.`;
 }
 
 const TrendSeries = memo(function TrendSeries({ layout }: { layout: TrendLayout }): ReactElement {
@@ -33,13 +36,11 @@ const TrendSeries = memo(function TrendSeries({ layout }: { layout: TrendLayout 
     const labelProps = { fill: colors.onSurfaceVariant, fontSize: 11, fontFamily: fonts.bodySmall.fontFamily };
     return (
         <>
+            <Path d={layout.gridPath} stroke={colors.outlineVariant} />
             {layout.valueTicks.map(({ position, label }) => (
-                <G key={label}>
-                    <Line x1={plot.left} x2={plot.right} y1={position} y2={position} stroke={colors.outlineVariant} />
-                    <Text {...labelProps} x={plot.left - 6} y={position + 4} textAnchor="end">
-                        {label}
-                    </Text>
-                </G>
+                <Text key={label} {...labelProps} x={plot.left - 6} y={position + 4} textAnchor="end">
+                    {label}
+                </Text>
             ))}
             {layout.dateTicks.map(({ position, label }) => (
                 <Text key={label} {...labelProps} x={position} y={plot.bottom + 20} textAnchor="middle">

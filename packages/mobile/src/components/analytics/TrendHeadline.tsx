@@ -12,13 +12,13 @@ interface TrendHeadlineProps {
     recentTotals?: ShotTotals;
 }
 
-function RecentForm({ totals, recentTotals }: Required<TrendHeadlineProps>): ReactElement {
+function RecentSavePercentage({ totals, recentTotals }: Required<TrendHeadlineProps>): ReactElement {
     const { colors } = useAppTheme();
     const isImproving =
         (calculateSaveThousandths(recentTotals.saves, recentTotals.shots) ?? 0) >
         (calculateSaveThousandths(totals.saves, totals.shots) ?? 0);
     return (
-        <View accessible role="group" aria-label={`Last 5 games: ${describeTotals(recentTotals)}`} style={styles.recentForm}>
+        <View accessible role="group" aria-label={`Last 5 games: ${describeTotals(recentTotals)}`} style={styles.recentColumn}>
             <Overline>Last 5 games</Overline>
             <View style={styles.recentValue}>
                 {isImproving && <Icon name="arrow-up" color={colors.win} size={20} />}
@@ -37,7 +37,7 @@ export function TrendHeadline({ totals, recentTotals }: TrendHeadlineProps): Rea
                 <Overline>Save % · {formatSaveCount(totals)}</Overline>
                 <Figure size={48}>{formatSavePercentage(totals.saves, totals.shots)}</Figure>
             </View>
-            {recentTotals && <RecentForm totals={totals} recentTotals={recentTotals} />}
+            {recentTotals && <RecentSavePercentage totals={totals} recentTotals={recentTotals} />}
         </View>
     );
 }
@@ -45,6 +45,6 @@ export function TrendHeadline({ totals, recentTotals }: TrendHeadlineProps): Rea
 const styles = StyleSheet.create({
     headline: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     overall: { flex: 1 },
-    recentForm: { alignItems: 'flex-end', paddingBottom: spacing.xs },
+    recentColumn: { alignItems: 'flex-end', paddingBottom: spacing.xs },
     recentValue: { flexDirection: 'row', alignItems: 'center' },
 });

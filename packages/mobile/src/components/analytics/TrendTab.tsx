@@ -1,5 +1,5 @@
 import { calculateTrend, type GameWithShots, ROLLING_GAME_COUNT, summarizeGames, type TrendPoint } from '@creasebook/shared';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ResponsiveColumns } from './ResponsiveColumns';
@@ -32,7 +32,7 @@ function RecentGames({ points }: { points: readonly TrendPoint[] }): ReactElemen
     );
 }
 
-export function TrendTab({ games, footer }: { games: readonly GameWithShots[]; footer: ReactNode }): ReactElement {
+export function TrendTab({ games }: { games: readonly GameWithShots[] }): ReactElement {
     const isTablet = useIsTablet();
     const points = useMemo(() => calculateTrend(games), [games]);
     const summary = useMemo(() => summarizeGames(games), [games]);
@@ -53,7 +53,6 @@ export function TrendTab({ games, footer }: { games: readonly GameWithShots[]; f
                     {note}
                 </SecondaryText>
             )}
-            {isTablet && points.length > 1 && <RecentGames points={points} />}
         </>
     ) : (
         <Card>
@@ -73,7 +72,7 @@ export function TrendTab({ games, footer }: { games: readonly GameWithShots[]; f
                         </RowGroup>
                     )}
                     <SummaryTiles summary={summary} />
-                    {footer}
+                    {isTablet && points.length > 1 && <RecentGames points={points} />}
                 </>
             }
         />

@@ -17,7 +17,7 @@ import {
 import { formatSaveCount } from '../../charts';
 import { formatNumber, PERIOD_LABELS } from '../../formatting';
 
-export interface ComparisonValue {
+interface ComparisonValue {
     text: string;
     caption?: string;
 }

@@ -29,6 +29,7 @@ export function AnalyticsScreen(): ReactElement {
     const { picker, season, games, careerGames, playedSeasons } = useSeasonFilter(ownerId);
     const [tab, setTab] = useState<Tab>('trend');
     const hasFinalGames = careerGames.length > 0;
+    const linkProps = tab === 'compare' ? { games: careerGames } : { games, season };
 
     function renderEmptyState(): ReactElement {
         if (!isDownloaded) {
@@ -46,19 +47,18 @@ export function AnalyticsScreen(): ReactElement {
 
     function renderTab(): ReactElement {
         if (tab === 'compare') {
-            return <CompareTab seasons={playedSeasons} games={careerGames} footer={<AnalyticsLinks games={careerGames} />} />;
+            return <CompareTab seasons={playedSeasons} games={careerGames} />;
         }
         if (games.length === 0) {
             return renderEmptyState();
         }
-        const tabProps = { games, footer: <AnalyticsLinks games={games} season={season} /> };
         switch (tab) {
             case 'trend':
-                return <TrendTab {...tabProps} />;
+                return <TrendTab games={games} />;
             case 'heatMap':
-                return <HeatMapTab {...tabProps} catchingHand={catchingHand} />;
+                return <HeatMapTab games={games} catchingHand={catchingHand} />;
             case 'periods':
-                return <PeriodsTab {...tabProps} />;
+                return <PeriodsTab games={games} />;
         }
     }
 
@@ -91,6 +91,7 @@ export function AnalyticsScreen(): ReactElement {
                 <Notice message="Some games haven’t downloaded yet, so these numbers are incomplete." />
             )}
             {hasFinalGames ? renderTab() : renderEmptyState()}
+            {linkProps.games.length > 0 && <AnalyticsLinks {...linkProps} />}
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import { buildGame, buildShots } from '../../../../../shared/src/__tests__/builders';
+import { buildGame, buildShots } from '@creasebook/shared/src/__tests__/builders';
 import { buildPeriodComparison, buildTotalsComparison } from '../buildComparison';
 
 function compareGames(label, leftGame, rightGame) {

@@ -1,4 +1,4 @@
-import { buildGame, buildShots } from '../../../../../shared/src/__tests__/builders';
+import { buildGame, buildShots } from '@creasebook/shared/src/__tests__/builders';
 
 /**
  * 2024–25: 35 of 40 = .875; GAA (2 × 45 + 3 × 36) ÷ (45 + 18) = 198 ÷ 63 = 3.14.

@@ -1,9 +1,5 @@
-import { Picker } from '@react-native-picker/picker';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-
-import { buildCareer } from '../../../../../shared/src/__tests__/builders';
-import { advanceTime, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
+import { buildCareer } from '@creasebook/shared/src/__tests__/builders';
+import { pressControl, renderApp } from '../../../../test/renderApp';
 import { TestPhone } from '../../../../test/TestPhone';
 
 export async function openAnalytics(gamesByStartYear, tab?: string) {
@@ -16,16 +12,4 @@ export async function openAnalytics(gamesByStartYear, tab?: string) {
         await pressControl('tab', tab);
     }
     return { ...app, phone, career };
-}
-
-export async function chooseOption(label: string, optionLabel: string) {
-    if (Platform.OS === 'ios') {
-        await pressButton(new RegExp(`^${label}: `));
-    }
-    const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.prompt === label);
-    fireEvent(picker, 'valueChange', picker.props.children.find(({ props }) => props.label === optionLabel).props.value);
-    await advanceTime();
-    if (Platform.OS === 'ios') {
-        await pressButton('Done');
-    }
 }
