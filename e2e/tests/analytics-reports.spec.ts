@@ -17,13 +17,14 @@ const GAME = buildGame(
 );
 const SOURCE = { goaltenderName: WIDEST_NAME, finalGames: [GAME] };
 const REPORTS = [buildGameReport(SOURCE, GAME), buildSeasonReport(SOURCE, buildSeason(2026, { name: WIDEST_NAME }))];
-const LETTER_PAGE_SIZES = { Chromium: { width: 816, height: 1056 }, WebKit: { width: 765, height: 990 } };
+/** At these scales a Letter page is from 544 to 1,632 CSS pixels wide. */
+const PRINT_SCALES = [0.5, 1, 1.5];
 
 for (const { fileName, html } of REPORTS) {
-    for (const [engineName, pageSize] of Object.entries(LETTER_PAGE_SIZES)) {
-        test(`${fileName} with the longest content fits one page of ${engineName}'s size`, async ({ page }) => {
+    for (const scale of PRINT_SCALES) {
+        test(`${fileName} with the longest content fits one Letter page at scale ${scale}`, async ({ page }) => {
             await page.setContent(html);
-            const pdf = await page.pdf(pageSize);
+            const pdf = await page.pdf({ format: 'Letter', scale });
 
             expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
         });

@@ -26,7 +26,7 @@ export function useShareReport(): ReportActions {
         } catch (error) {
             reportError(crashReporter, error);
             showToast('Couldn’t make the report', {
-                description: 'Check the phone’s free space and try again.',
+                description: 'Check that your device has free space, then try again.',
                 icon: 'alert-circle-outline',
             });
         }

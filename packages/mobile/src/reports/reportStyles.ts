@@ -2,7 +2,10 @@ import { html } from './markup';
 import { lightColors as colors } from '../styles/colors';
 import { FIGURE_FONT_FAMILY } from '../styles/metrics';
 
-/** A Letter page is 816 × 1056 CSS pixels in Chromium and 765 × 990 in WebKit. Widths are fluid, and the content fits both. */
+/**
+ * expo-print sets the paper size, but each web view chooses how many CSS pixels span it. Lengths are therefore in `cqw`,
+ * hundredths of the body's width, so the layout is the same at any scale. A US Letter page is 129.4 cqw tall.
+ */
 export const REPORT_STYLES = html`<style>
     @page {
         margin: 0;
@@ -14,20 +17,22 @@ export const REPORT_STYLES = html`<style>
         print-color-adjust: exact;
     }
     body {
-        font:
-            13px/1.35 -apple-system,
-            Roboto,
-            system-ui,
-            sans-serif;
+        container-type: inline-size;
+        -webkit-text-size-adjust: 100%;
+        font-family: -apple-system, Roboto, system-ui, sans-serif;
+        line-height: 1.35;
         color: ${colors.onSurface};
         overflow-wrap: anywhere;
+    }
+    body > * {
+        font-size: 1.6cqw;
     }
     svg {
         display: block;
         width: 100%;
     }
     header {
-        padding: 28px 36px 20px;
+        padding: 3.5cqw 4.5cqw 2.5cqw;
         background: ${colors.scoreboard};
         color: ${colors.onScoreboard};
     }
@@ -36,25 +41,25 @@ export const REPORT_STYLES = html`<style>
         color: ${colors.onScoreboardVariant};
     }
     h1 {
-        font-size: 24px;
+        font-size: 3cqw;
         line-height: 1.2;
         font-weight: 600;
     }
     h1.long {
-        font-size: 18px;
+        font-size: 2.2cqw;
     }
     h2 {
-        font-size: 15px;
+        font-size: 1.9cqw;
         font-weight: 600;
-        margin-bottom: 6px;
+        margin-bottom: 0.8cqw;
     }
     main {
-        padding: 18px 36px 0;
+        padding: 2.2cqw 4.5cqw 0;
     }
     section {
-        padding: 12px 16px;
+        padding: 1.5cqw 2cqw;
         border: 1px solid ${colors.outlineVariant};
-        border-radius: 16px;
+        border-radius: 2cqw;
     }
     table {
         width: 100%;
@@ -64,7 +69,7 @@ export const REPORT_STYLES = html`<style>
     }
     th,
     td {
-        padding: 6px 0;
+        padding: 0.8cqw 0;
         font-weight: 600;
     }
     tbody tr {
@@ -77,13 +82,13 @@ export const REPORT_STYLES = html`<style>
     .figure {
         font-family: ${FIGURE_FONT_FAMILY};
         font-weight: normal;
-        font-size: 19px;
+        font-size: 2.4cqw;
         line-height: 1.15;
     }
     .overline {
-        font-size: 10px;
+        font-size: 1.2cqw;
         font-weight: 600;
-        letter-spacing: 0.8px;
+        letter-spacing: 0.1cqw;
         text-transform: uppercase;
         color: ${colors.onSurfaceVariant};
     }
@@ -91,26 +96,26 @@ export const REPORT_STYLES = html`<style>
         display: flex;
         justify-content: space-between;
         align-items: flex-start;
-        gap: 16px;
+        gap: 2cqw;
     }
     .brand {
         display: flex;
         flex: none;
         align-items: center;
-        gap: 4px;
-        font-size: 22px;
+        gap: 0.5cqw;
+        font-size: 2.8cqw;
     }
     .brand svg {
-        width: 30px;
-        height: 30px;
+        width: 3.8cqw;
+        height: 3.8cqw;
     }
     .scoreboard {
-        margin-top: 12px;
+        margin-top: 1.5cqw;
         text-align: center;
         white-space: nowrap;
     }
     .scoreboard .figure {
-        font-size: 42px;
+        font-size: 5.2cqw;
     }
     .scoreboard > :first-child {
         color: ${colors.accent};
@@ -118,34 +123,34 @@ export const REPORT_STYLES = html`<style>
     .columns {
         display: grid;
         grid-template-columns: 1fr 1fr;
-        gap: 12px;
-        margin-bottom: 12px;
+        gap: 1.5cqw;
+        margin-bottom: 1.5cqw;
     }
     .stack {
         display: grid;
-        gap: 12px;
+        gap: 1.5cqw;
     }
     .note {
-        margin-top: 6px;
-        font-size: 11px;
+        margin-top: 0.8cqw;
+        font-size: 1.4cqw;
         color: ${colors.onSurfaceVariant};
     }
     .legend {
         display: flex;
         justify-content: center;
         align-items: center;
-        gap: 4px;
+        gap: 0.5cqw;
     }
     .swatch {
-        width: 18px;
-        height: 8px;
-        border-radius: 4px;
+        width: 2.2cqw;
+        height: 1cqw;
+        border-radius: 0.5cqw;
     }
     .swatch.dot {
-        width: 8px;
+        width: 1cqw;
     }
     .swatch.line {
-        height: 3px;
-        margin-left: 10px;
+        height: 0.4cqw;
+        margin-left: 1.2cqw;
     }
 </style>`;
