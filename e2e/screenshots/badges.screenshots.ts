@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
 
 import { linkViewer } from '../../packages/mobile/dev/demo/seedClient';
 import type { NotificationPermission } from '../../packages/mobile/src/services/push/types';
@@ -62,6 +64,39 @@ test('Achievements of a long career, for a viewer', async ({ page }) => {
 
     await pressButton(page, /^First career shutout, /);
     await captureScreen(page, 'badge-card-long-name');
+});
+
+test('Analytics, Achievements and a badge during the first download', async ({ page }) => {
+    const { deviceSecret } = await createAccountWithGame('final');
+    // The handler never answers, so the download stays in progress.
+    await page.route('**/sync', noop);
+    await page.goto('/');
+    await page.getByRole('button', { name: 'Sign in' }).waitFor();
+    await page.evaluate((secret) => void window.creasebook.signIn(secret), deviceSecret);
+
+    await page.getByRole('tab', { name: 'Analytics' }).click();
+    await captureScreen(page, 'analytics-downloading');
+    await page.getByRole('tab', { name: 'Achievements' }).click();
+    await captureScreen(page, 'achievements-downloading');
+
+    await goOffline(page);
+    await pressButton(page, /^10-save streak/);
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await captureScreen(page, 'badge-download-failed');
+});
+
+test('An unavailable badge', async ({ page }) => {
+    const [owner, viewer] = [await createAccount(), await createAccount({ displayName: 'Demo Parent', role: 'viewer' })];
+    await linkViewer(owner, viewer, 'parent');
+    await signIn(page, viewer);
+
+    await openRoute(page, `/badge/${owner.user.id}/hat_trick`);
+    await page.getByText('This badge isn’t here').waitFor();
+    await captureScreen(page, 'badge-not-found');
+
+    await openRoute(page, `/badge/${randomUUID()}/shutout`);
+    await page.getByText('No access', { exact: true }).waitFor();
+    await captureScreen(page, 'badge-no-access');
 });
 
 test('Badge card', async ({ page, consoleProblems }) => {

@@ -30,24 +30,24 @@ export function BadgeArt({ badge, width, isLocked = false }: BadgeArtProps): Rea
     const { colors } = useAppTheme();
     const gradientId = useId();
     const scale = width / SHIELD_SIZE.width;
-    const metal = isLocked ? colors.lockedMedal : medalColors[badge.tier];
-    const emblemColor = isLocked ? colors.outline : metal.light;
+    const tierColors = isLocked ? colors.lockedMedal : medalColors[badge.tier];
+    const emblemColor = isLocked ? colors.outline : tierColors.light;
 
     return (
         <View aria-hidden style={{ width }}>
             <Svg width={width} height={SHIELD_SIZE.height * scale} viewBox={`0 0 ${SHIELD_SIZE.width} ${SHIELD_SIZE.height}`}>
                 <Defs>
                     <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-                        <Stop offset="0.1" stopColor={metal.light} />
-                        <Stop offset="0.45" stopColor={metal.dark} />
-                        <Stop offset="0.62" stopColor={metal.light} />
-                        <Stop offset="0.85" stopColor={metal.dark} />
+                        <Stop offset="0.1" stopColor={tierColors.light} />
+                        <Stop offset="0.45" stopColor={tierColors.dark} />
+                        <Stop offset="0.62" stopColor={tierColors.light} />
+                        <Stop offset="0.85" stopColor={tierColors.dark} />
                     </LinearGradient>
                 </Defs>
                 <Path d={SHIELD_RIM_PATH} fill={`url(#${gradientId})`} />
                 <Path d={SHIELD_FIELD_PATH} fill={isLocked ? colors.surfaceVariant : colors.scoreboard} />
                 {!isLocked && <Path d={SHIELD_HIGHLIGHT_PATH} fill={colors.scoreboardGlow} fillOpacity={0.3} />}
-                <Path d={SHIELD_INLAY_PATH} fill="none" stroke={metal.light} strokeOpacity={0.4} strokeWidth={0.7} />
+                <Path d={SHIELD_INLAY_PATH} fill="none" stroke={tierColors.light} strokeOpacity={0.4} strokeWidth={0.7} />
                 <G transform="translate(32 24) scale(0.9)" fillRule="evenodd" strokeLinecap="round">
                     {EMBLEMS[badge.family].map(({ path, strokeWidth }) => (
                         <Path

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { BadgeSpotlight, UNSCALED_WIDTH } from './BadgeSpotlight';
+import { FeaturedBadge, UNSCALED_WIDTH } from './FeaturedBadge';
 import { formatLongDate } from '../../formatting';
 import { formatAwardStatistic, formatBadgeName } from '../../state/achievements';
 import { brandColors } from '../../styles';
@@ -38,7 +38,7 @@ export function BadgeCard({ award, goaltenderName, width }: BadgeCardProps): Rea
             style={[styles.card, { width, height, padding: 20 * scale }]}
         >
             <View style={styles.content}>
-                <BadgeSpotlight badge={award.badge} scale={scale} />
+                <FeaturedBadge badge={award.badge} scale={scale} />
                 {lines.map(({ text, size, variant, color }) => (
                     <Text
                         key={variant}

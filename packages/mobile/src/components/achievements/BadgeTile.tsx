@@ -27,7 +27,7 @@ export function BadgeTile({ ownerId, status }: { ownerId: string; status: BadgeS
                     {award ? formatDate(award.earnedAt) : formatBadgeProgress(status)}
                 </SecondaryText>
                 {!award && (
-                    <View style={styles.progress}>
+                    <View aria-hidden style={styles.progress}>
                         <BadgeProgressBar status={status} />
                     </View>
                 )}
@@ -39,6 +39,6 @@ export function BadgeTile({ ownerId, status }: { ownerId: string; status: BadgeS
 const styles = StyleSheet.create({
     tile: { flex: 1, borderRadius: radius.control },
     content: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-    caption: { flexGrow: 1, marginTop: spacing.xs, textAlign: 'center' },
+    caption: { flexGrow: 1, marginTop: spacing.xs, marginHorizontal: spacing.xs, textAlign: 'center' },
     progress: { width: '100%', maxWidth: 128, paddingHorizontal: spacing.sm },
 });

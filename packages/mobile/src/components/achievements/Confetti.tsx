@@ -5,13 +5,13 @@ import { Animated, StyleSheet } from 'react-native';
 import { brandColors, medalColors } from '../../styles';
 
 const COLORS = [brandColors.accent, brandColors.onScoreboard, brandColors.logoCage, medalColors.gold.light];
-const PIECE_COUNT = 44;
+const PARTICLE_COUNT = 44;
 const FALL_DISTANCE = 140;
 /** Successive multiples of this angle spread evenly around a circle without forming a visible pattern. */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-const PIECES = range(PIECE_COUNT).map((index) => {
-    const distance = 110 + (190 * index) / PIECE_COUNT;
+const PARTICLES = range(PARTICLE_COUNT).map((index) => {
+    const distance = 110 + (190 * index) / PARTICLE_COUNT;
     return {
         index,
         x: distance * Math.cos(index * GOLDEN_ANGLE),
@@ -26,18 +26,18 @@ export function Confetti({ progress }: { progress: Animated.Value }): ReactEleme
     const inputRange = [0, 0.1, 0.25, 1];
     return (
         <>
-            {PIECES.map(({ index, x, y, rotation, color }) => {
+            {PARTICLES.map(({ index, x, y, rotation, color }) => {
                 const transform = [
                     { translateX: progress.interpolate({ inputRange, outputRange: [0, 0.7 * x, x, 1.1 * x] }) },
                     { translateY: progress.interpolate({ inputRange, outputRange: [0, 0.7 * y, y, y + FALL_DISTANCE] }) },
                     { rotate: progress.interpolate({ inputRange: [0, 1], outputRange: ['0deg', rotation] }) },
                 ];
-                return <Animated.View key={index} style={[styles.piece, { backgroundColor: color, transform }]} />;
+                return <Animated.View key={index} style={[styles.particle, { backgroundColor: color, transform }]} />;
             })}
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    piece: { position: 'absolute', width: 7, height: 13, borderRadius: 2 },
+    particle: { position: 'absolute', width: 7, height: 13, borderRadius: 2 },
 });

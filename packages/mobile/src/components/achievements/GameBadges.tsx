@@ -8,6 +8,7 @@ import { BadgeArt } from './BadgeArt';
 import { BadgeCelebration } from './BadgeCelebration';
 import { BadgeHighlight } from './BadgeHighlight';
 import { openBadge } from './openBadge';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { formatBadgeName, selectBadgeStatuses, selectIsCelebrationQueued } from '../../state/achievements';
 import { useAppSelector } from '../../state/hooks';
 import { spacing, useAppTheme } from '../../styles';
@@ -24,7 +25,7 @@ function formatOverline(earnedCount: number): string {
 export function GameBadges({ game }: { game: GameWithShots }): ReactElement | null {
     const { colors } = useAppTheme();
     const isFocused = useIsFocused();
-    const statuses = useAppSelector((state) => selectBadgeStatuses(state, game.ownerId));
+    const statuses = useFocusedSelector((state) => selectBadgeStatuses(state, game.ownerId));
     const isCelebrationQueued = useAppSelector((state) => selectIsCelebrationQueued(state, game.id));
 
     const earnedBadges = listBadgeAwards(statuses)

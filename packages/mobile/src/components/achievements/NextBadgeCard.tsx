@@ -11,7 +11,7 @@ import { describeBadgeStatus, formatBadgeProgress, selectBadgeStatuses } from '.
 import { spacing } from '../../styles';
 import { RowGroup, SecondaryText } from '../common';
 
-/** The locked badge that `ownerId` is nearest to earning. Renders nothing once every badge is earned. */
+/** The locked badge that `ownerId` is nearest to earning. Renders nothing when `findNextBadge` finds none. */
 export function NextBadgeCard({ ownerId }: { ownerId: string }): ReactElement | null {
     const status = findNextBadge(useFocusedSelector((state) => selectBadgeStatuses(state, ownerId)));
     if (!status) {
@@ -25,7 +25,7 @@ export function NextBadgeCard({ ownerId }: { ownerId: string }): ReactElement | 
                 aria-label={`Next badge: ${describeBadgeStatus(status)}`}
                 onPress={() => openBadge({ ownerId, badgeKey: status.badge.key })}
             >
-                <View style={styles.row}>
+                <View aria-hidden style={styles.row}>
                     <BadgeArt badge={status.badge} width={40} isLocked />
                     <View style={styles.details}>
                         <View style={styles.labels}>

@@ -26,5 +26,9 @@ export function BadgeScreen(): ReactElement {
     }
     const isShutoutCard = status.badge === SHUTOUT_BADGE && game !== undefined && isShutout(game);
     const award = isShutoutCard ? createBadgeAward(SHUTOUT_BADGE, game) : status.award;
-    return award ? <ShareBadgeScreen award={award} goaltenderName={goaltenderName} /> : <LockedBadgeScreen status={status} />;
+    return award ? (
+        <ShareBadgeScreen award={award} goaltenderName={goaltenderName} />
+    ) : (
+        <LockedBadgeScreen ownerId={ownerId} status={status} />
+    );
 }

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { union, without } from 'es-toolkit';
 
 interface AchievementsState {
-    /** Games with a new badge whose summary has not been shown since. A restart forgets them. */
+    /** Games with a new badge whose summary has not been shown since. Not persisted. */
     uncelebratedGameIds: string[];
 }
 

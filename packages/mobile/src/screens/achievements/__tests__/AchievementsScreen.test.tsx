@@ -1,9 +1,11 @@
 import { buildGame, buildShots } from '@creasebook/shared/src/__tests__/builders';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { router } from 'expo-router';
 
 import { seedGoaltender } from './seedGoaltender';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
+import { signInWithSecret } from '../../../state/session';
 
 const SHUTOUT_GAME = buildGame(buildShots(27, 0));
 
@@ -111,6 +113,18 @@ describe('the badge card', () => {
         await pressButton('Try again');
 
         expect(screen.queryByText('Couldn’t share the card')).not.toBeOnTheScreen();
+    });
+
+    it('is replaced by the download notice until the games have downloaded', async () => {
+        const { phone, deviceSecret, user } = seedGoaltender([SHUTOUT_GAME]);
+        const { store } = await renderApp(phone);
+        phone.network.holdNextRequest('POST /sync');
+        await act(() => store.dispatch(signInWithSecret(deviceSecret)));
+        await advanceTime();
+
+        await act(async () => router.push(`/badge/${user.id}/shutout`));
+
+        expect(screen.getByText('Downloading games')).toBeOnTheScreen();
     });
 
     it('shows Not found for an unknown badge key', async () => {

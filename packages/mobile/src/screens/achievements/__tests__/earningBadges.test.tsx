@@ -1,5 +1,6 @@
 import { buildGame, buildShots } from '@creasebook/shared/src/__tests__/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { seedGoaltender } from './seedGoaltender';
 import { advanceTime, enterText, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
@@ -69,6 +70,17 @@ describe('the celebration', () => {
 
         expect(queryCelebration()).toBeNull();
     });
+
+    if (Platform.OS === 'android') {
+        it('ends on the back button, and Game Summary stays open', async () => {
+            await endLiveGameAsWin();
+
+            await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+            expect(queryCelebration()).toBeNull();
+            expect(screen.getByRole('button', { name: 'Share Shutout' })).toBeOnTheScreen();
+        });
+    }
 
     it('does not play for a badge from the past', async () => {
         const { phone, deviceSecret, games } = seedGoaltender([buildGame(buildShots(20, 0))]);

@@ -13,12 +13,12 @@ export const UNSCALED_WIDTH = 360;
 
 const MAX_TITLE_SIZE = 56;
 /** The product of font size and character count at which a title fills the width. */
-const TITLE_SIZE_BUDGET = 660;
+const MAX_SIZE_LENGTH_PRODUCT = 660;
 
 /** An earned badge and its name, for the scoreboard colour. */
-export function BadgeSpotlight({ badge, scale }: { badge: Badge; scale: number }): ReactElement {
+export function FeaturedBadge({ badge, scale }: { badge: Badge; scale: number }): ReactElement {
     const title = formatBadgeName(badge);
-    const titleSize = Math.min(MAX_TITLE_SIZE, TITLE_SIZE_BUDGET / title.length);
+    const titleSize = Math.min(MAX_TITLE_SIZE, MAX_SIZE_LENGTH_PRODUCT / title.length);
 
     return (
         <View style={[styles.centered, { gap: 10 * scale }]}>
