@@ -5,7 +5,7 @@ import moment from 'moment';
 import { generateGame, type GeneratorContext } from './generateGame';
 import { SeededRandom } from './SeededRandom';
 
-export interface CareerOptions {
+interface CareerOptions {
     /** A UUID. Record ids are derived from it, so the careers of different owners share no id. */
     ownerId: string;
     gameCount: number;
@@ -13,7 +13,6 @@ export interface CareerOptions {
     seasonCount?: number;
     /** Every game is played before this day. */
     today?: Date;
-    seed?: number;
 }
 
 export interface Career {
@@ -23,7 +22,7 @@ export interface Career {
     games: GameWithShots[];
 }
 
-const DEFAULT_SEED = 3;
+const RANDOM_SEED = 3;
 const DATE_FORMAT = 'YYYY-MM-DD';
 const AGE_GROUPS = ['U11', 'U13', 'U13', 'U15', 'U15', 'U18', 'U18', 'U18'];
 /** The goal rate falls steadily between these values, so the goaltender improves over the career. */
@@ -66,14 +65,8 @@ function generateStartTimes(season: Season, gameCount: number, today: Date): str
 
 /** Generates a youth goaltender's seasons and final games. Equal options give an equal career. */
 export function generateCareer(options: CareerOptions): Career {
-    const {
-        ownerId,
-        gameCount,
-        seasonCount = clamp(Math.ceil(gameCount / 50), 2, 20),
-        today = new Date(),
-        seed = DEFAULT_SEED,
-    } = options;
-    const context = { random: new SeededRandom(seed), ownerId, createId: createIdGenerator(ownerId) };
+    const { ownerId, gameCount, seasonCount = clamp(Math.ceil(gameCount / 50), 2, 20), today = new Date() } = options;
+    const context = { random: new SeededRandom(RANDOM_SEED), ownerId, createId: createIdGenerator(ownerId) };
     // A season that started in September has enough past days for its games from November on.
     const firstStartYear = moment(today).subtract(10, 'months').year() - seasonCount + 1;
     const seasons = range(seasonCount).map((index) => generateSeason(context, firstStartYear + index, index));

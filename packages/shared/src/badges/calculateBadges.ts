@@ -18,7 +18,7 @@ export interface BadgeAward {
 
 export interface BadgeStatus {
     badge: Badge;
-    /** The family's figure, capped at the threshold. For a streak it is the best streak. */
+    /** The family's count, capped at the threshold. For a streak it is the best streak. */
     progress: number;
     award: BadgeAward | null;
 }
@@ -29,7 +29,7 @@ export function createBadgeAward(badge: Badge, game: GameWithShots): BadgeAward 
 
 /** Returns the status of every badge, in `BADGES` order. Only final games count. */
 export function calculateBadges(games: readonly GameWithShots[]): BadgeStatus[] {
-    const figures: Record<BadgeFamily, number> = {
+    const countsByFamily: Record<BadgeFamily, number> = {
         shutout: 0,
         save_streak: 0,
         career_saves: 0,
@@ -41,15 +41,15 @@ export function calculateBadges(games: readonly GameWithShots[]): BadgeStatus[] 
 
     for (const game of sortGames(games.filter(({ status }) => status === 'final'))) {
         streak = advanceSaveStreak(streak, game.shotEvents);
-        figures.save_streak = streak.best;
-        figures.career_saves += game.saves;
-        figures.games_played += 1;
+        countsByFamily.save_streak = streak.best;
+        countsByFamily.career_saves += game.saves;
+        countsByFamily.games_played += 1;
         if (isShutout(game)) {
-            figures.shutout = 1;
-            figures.career_shutouts += 1;
+            countsByFamily.shutout = 1;
+            countsByFamily.career_shutouts += 1;
         }
         for (const badge of BADGES) {
-            if (figures[badge.family] >= badge.threshold && !awards.has(badge)) {
+            if (countsByFamily[badge.family] >= badge.threshold && !awards.has(badge)) {
                 awards.set(badge, createBadgeAward(badge, game));
             }
         }
@@ -60,7 +60,7 @@ export function calculateBadges(games: readonly GameWithShots[]): BadgeStatus[] 
 
     return BADGES.map((badge) => ({
         badge,
-        progress: Math.min(figures[badge.family], badge.threshold),
+        progress: Math.min(countsByFamily[badge.family], badge.threshold),
         award: awards.get(badge) ?? null,
     }));
 }

@@ -1,11 +1,11 @@
-/** The running figure that a badge measures. */
+/** The cumulative count that a badge measures. */
 export type BadgeFamily = 'shutout' | 'save_streak' | 'career_saves' | 'games_played' | 'career_shutouts';
 
 export type BadgeTier = 'bronze' | 'silver' | 'gold';
 
 export const SHUTOUT_BADGE = { key: 'shutout', family: 'shutout', threshold: 1, tier: 'gold' } as const;
 
-/** Every badge, in display order. A badge is earned when its family's figure reaches `threshold`. */
+/** Every badge, in display order. A badge is earned when its family's count reaches `threshold`. */
 export const BADGES = [
     SHUTOUT_BADGE,
     { key: 'save_streak_10', family: 'save_streak', threshold: 10, tier: 'bronze' },

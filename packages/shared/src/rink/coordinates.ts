@@ -64,7 +64,7 @@ export function isBeyondFarBlueLine(location: RinkLocation): boolean {
     return convertLocationToFeet(location).y < RINK.length - RINK.blueLineY;
 }
 
-/** Returns the same spot at the other end of the rink: (1 − x, 1 − y). */
+/** Returns the corresponding location at the other end of the rink: (1 − x, 1 − y). */
 export function mirrorLocation(location: RinkLocation): RinkLocation {
     return { x: round(1 - location.x, LOCATION_DECIMALS), y: round(1 - location.y, LOCATION_DECIMALS) };
 }

@@ -33,7 +33,7 @@ export function getHeatLevel(count: number, maxCount: number): number {
     return Math.ceil((count * HEAT_LEVEL_COUNT) / maxCount) - 1;
 }
 
-/** Levels are relative to the whole rink's busiest cell, so changing `view` changes no colour. */
+/** Levels are relative to the maximum count of the whole rink, so changing `view` changes no colour. */
 export function calculateHeatMap(games: readonly GameWithShots[], metric: HeatMapMetric, view: RinkView): HeatMapData {
     const rows = calculateTotalsByKey(games, range(CELL_COUNT), (shot) => (hasLocation(shot) ? getCellIndex(shot) : null));
     const maxCount = Math.max(...rows.map((row) => row[metric]));

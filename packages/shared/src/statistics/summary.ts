@@ -21,7 +21,7 @@ function calculateRecord(games: readonly Game[]): TeamRecord {
     return { win: countResult('win'), loss: countResult('loss'), tie: countResult('tie'), otl: countResult('otl') };
 }
 
-/** Returns the season or career line of `games`. Scheduled and live games are ignored. */
+/** Returns the totals, rates and record of `games`. Scheduled and live games are ignored. */
 export function summarizeGames(games: readonly Game[]): GamesSummary {
     const finalGames = games.filter((game) => game.status === 'final');
     return {
