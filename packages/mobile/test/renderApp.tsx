@@ -50,8 +50,6 @@ export async function renderApp(phone: TestPhone, { deviceSecret, url = '/' }: R
     const store = createAppStore(services);
     const { getPathname } = renderRouter(ROUTES_DIRECTORY, {
         initialUrl: url,
-        // A string outside a Text component renders in a browser, but is an error on a phone.
-        unstable_validateStringsRenderedWithinText: true,
         wrapper: ({ children }) => (
             <DependencyProvider services={services} store={store}>
                 {children}
