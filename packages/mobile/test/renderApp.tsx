@@ -25,6 +25,12 @@ export async function advanceTime(durationMs = 0) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** A string outside a Text component renders in a browser and in Jest, but is an error on a phone. */
+function assertStringsAreInsideText() {
+    const views = screen.UNSAFE_root.findAll((node) => node.type === 'View');
+    expect(views.flatMap((view) => view.children.filter((child) => typeof child === 'string'))).toEqual([]);
+}
+
 /** Closes the running store's sockets and discards its timers, leaving the clock unchanged. */
 async function terminateProcess(phone: TestPhone) {
     phone.network.dropSockets();
@@ -57,6 +63,7 @@ export async function renderApp(phone: TestPhone, { deviceSecret, url = '/' }: R
         ),
     });
     await advanceTime();
+    assertStringsAreInsideText();
     return { store, getPathname };
 }
 
@@ -71,6 +78,7 @@ export async function restartApp(phone: TestPhone, { url }: Pick<RenderOptions, 
 export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab', name: string | RegExp) {
     fireEvent.press(screen.getByRole(role, { name }));
     await advanceTime();
+    assertStringsAreInsideText();
 }
 
 export function pressButton(name: string | RegExp) {

@@ -1,11 +1,11 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getColumnStyle } from './columnStyle';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { spacing, useAppTheme } from '../../styles';
+import { MAX_CONTENT_WIDTH, spacing, useAppTheme } from '../../styles';
 import { SyncBanner } from '../sync';
 
 export interface ScreenFrameProps extends ScreenHeaderProps {
@@ -29,6 +29,8 @@ export function ScreenFrame({
     const insets = useSafeAreaInsets();
     const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
     const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+    const { width } = useWindowDimensions();
+    const columnMargin = headerProps.wide ? 0 : Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
 
     return (
         // Android draws edge to edge and does not resize the window, so both platforms pad. The keyboard covers the bottom inset.
@@ -41,7 +43,9 @@ export function ScreenFrame({
             {!hideSyncBanner && <SyncBanner />}
             <View style={styles.fill}>
                 {children}
-                {floatingAction ? <View style={styles.floatingAction}>{floatingAction}</View> : null}
+                {floatingAction ? (
+                    <View style={[styles.floatingAction, { marginRight: columnMargin }]}>{floatingAction}</View>
+                ) : null}
             </View>
             {footer ? (
                 <View
