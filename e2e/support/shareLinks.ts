@@ -1,7 +1,12 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
+import { createAccount } from './accounts';
 import { API_PORT, REPOSITORY_DIRECTORY } from './environment';
+
+export function createViewer(displayName = 'Demo Parent') {
+    return createAccount({ displayName, role: 'viewer' });
+}
 
 /** Makes a link `dayCount` days older in the test server's database. The API has no route that changes an expiry. */
 export async function backdateShareLink(linkId: string, dayCount: number) {

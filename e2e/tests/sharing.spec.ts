@@ -3,10 +3,13 @@ import type { Page } from '@playwright/test';
 import { linkViewer } from '../../packages/mobile/dev/demo/seedClient';
 import { createAccount, createAccountWithCareer, expect, goOffline, goOnline, pressButton, signIn, test } from '../support';
 import { logShot } from '../support/games';
-import { backdateShareLink } from '../support/shareLinks';
+import { backdateShareLink, createViewer } from '../support/shareLinks';
 
-const createViewer = () => createAccount({ displayName: 'Demo Parent', role: 'viewer' });
 const getCodeCells = (page: Page) => page.getByRole('textbox', { name: 'Invite code character' });
+
+function getCellValues(page: Page) {
+    return getCodeCells(page).evaluateAll((cells) => cells.map((cell) => cell.value));
+}
 
 async function typeCode(page: Page, code: string) {
     await getCodeCells(page).first().click();
@@ -111,6 +114,18 @@ test('a viewer who follows a live game sees each shot', async ({ page: ownerPage
     await expect(viewerPage.getByRole('group', { name: 'Shots: 1' })).toBeVisible();
 });
 
+test('a new code can be typed over a refused one', async ({ page }) => {
+    const owner = await createAccount();
+    const { data: link } = await owner.client.post('/shares', { relation: 'coach' });
+    await signIn(page, await createViewer());
+    await typeCode(page, '000000');
+    await page.getByText(/We couldn’t find that code/).waitFor();
+
+    await typeCode(page, link.code);
+
+    await expect.poll(async () => (await getCellValues(page)).join('')).toBe(link.code);
+});
+
 test('Backspace in a later empty cell removes the last typed character', async ({ page }) => {
     await signIn(page, await createViewer());
     await typeCode(page, 'K7B');
@@ -119,7 +134,5 @@ test('Backspace in a later empty cell removes the last typed character', async (
     await page.keyboard.press('Backspace');
     await page.keyboard.type('MQ');
 
-    await expect
-        .poll(() => getCodeCells(page).evaluateAll((cells) => cells.map((cell) => cell.value)))
-        .toEqual(['K', '7', 'M', 'Q', '', '']);
+    await expect.poll(() => getCellValues(page)).toEqual(['K', '7', 'M', 'Q', '', '']);
 });

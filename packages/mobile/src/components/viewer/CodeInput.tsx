@@ -1,6 +1,6 @@
 import { LIMITS } from '@creasebook/shared';
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import OTPTextInput from 'react-native-otp-textinput';
 
 import { FIGURE_FONT_FAMILY, radius, spacing, useAppTheme } from '../../styles';
@@ -15,6 +15,8 @@ interface CodeInputProps {
 
 /** The library's default of one character a cell would truncate a paste. This fits the whole invite message. */
 const MAX_PASTE_LENGTH = 1_000;
+/** The library ignores non-ASCII characters. Only iOS has a keyboard type that excludes them. */
+const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'ascii-capable' : 'default';
 
 export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps): ReactElement {
     const { colors } = useAppTheme();
@@ -36,10 +38,11 @@ export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps
         if (cellText.length >= LIMITS.inviteCodeLength) {
             return;
         }
-        const isCorrection = isComplete && cellText.length === 2;
-        const text = isCorrection
-            ? value.slice(0, index) + cellText.replace(value.charAt(index), '') + value.slice(index + 1)
-            : joinedText.current.slice(0, LIMITS.inviteCodeLength);
+        if (isComplete && cellText.length === 2) {
+            otpInput.current?.onTextChange(cellText.replace(value.charAt(index), ''), index);
+            return;
+        }
+        const text = joinedText.current.slice(0, LIMITS.inviteCodeLength);
         if (cellText.length > 1) {
             otpInput.current?.setValue(text);
         }
@@ -70,7 +73,7 @@ export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps
             defaultValue={value}
             selectTextOnFocus={isComplete}
             maxLength={MAX_PASTE_LENGTH}
-            keyboardType="default"
+            keyboardType={KEYBOARD_TYPE}
             autoCapitalize="characters"
             autoComplete="off"
             allowFontScaling={false}
@@ -94,6 +97,7 @@ const styles = StyleSheet.create({
     cell: {
         flex: 1,
         minWidth: 0,
+        maxWidth: 56,
         height: 56,
         margin: 0,
         padding: 0,

@@ -17,6 +17,7 @@ export function EnterCodeCard({ onRedeemed }: { onRedeemed: (link: ShareLink) =>
     const [code, setCode] = useState('');
     const [inputKey, setInputKey] = useState(0);
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
+    const isCodeComplete = code.length === LIMITS.inviteCodeLength;
 
     function replaceCode(newCode: string): void {
         setCode(newCode);
@@ -34,10 +35,11 @@ export function EnterCodeCard({ onRedeemed }: { onRedeemed: (link: ShareLink) =>
         }
     });
 
+    /** An edit to a complete code does not submit it, because each keystroke would count against the limit on wrong codes. */
     function handleTypedText(text: string): void {
         setCode(text);
         setErrorMessage(null);
-        if (text.length === LIMITS.inviteCodeLength && text !== code) {
+        if (!isCodeComplete && text.length === LIMITS.inviteCodeLength) {
             void redeemCode(text);
         }
     }
@@ -74,9 +76,7 @@ export function EnterCodeCard({ onRedeemed }: { onRedeemed: (link: ShareLink) =>
                 onPaste={handlePastedText}
             />
             {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-            {code.length === LIMITS.inviteCodeLength && (
-                <AppButton label="Add goaltender" loading={isSubmitting} onPress={() => redeemCode(code)} />
-            )}
+            {isCodeComplete && <AppButton label="Add goaltender" loading={isSubmitting} onPress={() => redeemCode(code)} />}
             <AppButton
                 variant="outlined"
                 icon="content-paste"

@@ -82,8 +82,20 @@ describe('entering a code', () => {
         await advanceTime(1_000);
 
         await editCell(2, `0${code[2]}`);
+        await pressButton('Add goaltender');
 
         expect(screen.getByText('You’re following Demo Goalie')).toBeOnTheScreen();
+    });
+
+    it('sends no partial code while a new one is typed over a refused one', async () => {
+        const { phone, code } = await renderInvitedViewer();
+        await typeCode('000000');
+        await advanceTime(1_000);
+
+        await typeCode(code);
+        await pressButton('Add goaltender');
+
+        expect(phone.network.listRequests('POST /shares/redeem').map(({ body }) => body.code)).toEqual(['000000', code]);
     });
 
     it('accepts a code from the clipboard', async () => {
@@ -105,12 +117,20 @@ describe('entering a code', () => {
         expect(phone.network.listRequests('POST /shares/redeem')).toEqual([]);
     });
 
+    it('says that a code needs a connection', async () => {
+        const { phone, code } = await renderInvitedViewer();
+        await act(async () => phone.goOffline());
+
+        await typeCode(code);
+
+        expect(screen.getByText('Connect to the internet to use this code.')).toBeOnTheScreen();
+    });
+
     it('keeps a code that was entered offline, for a retry', async () => {
         const { phone, code } = await renderInvitedViewer();
         await act(async () => phone.goOffline());
 
         await typeCode(code);
-        expect(screen.getByText('Connect to the internet to use this code.')).toBeOnTheScreen();
         await act(async () => phone.goOnline());
         await advanceTime(1_000);
         await pressButton('Add goaltender');
@@ -123,9 +143,9 @@ describe('entering a code', () => {
         [{ status: 400, code: 'own_code' }, 'This is your own code. Send it to the person you’re inviting.'],
         [{ status: 409, code: 'already_linked' }, 'You already follow this goaltender.'],
         [{ status: 429, code: 'throttled', retryAfterSeconds: 1_200 }, 'Too many tries. Try again in 20 minutes.'],
-    ])('explains the refusal %j', async (refusal, expectedMessage) => {
+    ])('explains the error response %j', async (errorResponse, expectedMessage) => {
         const { phone, code } = await renderInvitedViewer();
-        phone.network.failNextRequest('POST /shares/redeem', refusal);
+        phone.network.failNextRequest('POST /shares/redeem', errorResponse);
 
         await editCell(0, code);
 
