@@ -2,7 +2,7 @@ import type { ShareLink } from '@creasebook/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useInviteActions } from './useInviteActions';
+import { useInviteActions } from '../../hooks/useInviteActions';
 import { formatWeekdayDate } from '../../formatting';
 import { useSubmitOnce } from '../../hooks/useSubmitOnce';
 import { radius, spacing, useAppTheme } from '../../styles';

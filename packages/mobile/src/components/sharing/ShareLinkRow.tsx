@@ -20,15 +20,15 @@ interface ShareLinkRowProps {
 
 const STATE_LABELS: Record<LinkState, string> = { active: 'Active', pending: 'Pending', expired: 'Expired', revoked: 'Revoked' };
 
-function createRevocationQuestion({ viewerName, code }: ShareLink): ConfirmationOptions {
-    const question =
+function createConfirmationOptions({ viewerName, code }: ShareLink): ConfirmationOptions {
+    const text =
         viewerName === null
             ? { title: `Revoke code ${code}?`, message: 'Nobody will be able to use it.' }
             : {
-                  title: `Revoke ${viewerName}?`,
+                  title: `Revoke access for ${viewerName}?`,
                   message: 'They’ll lose access to your games right away. You can invite them again later.',
               };
-    return { ...question, confirmLabel: 'Revoke access', destructive: true };
+    return { ...text, confirmLabel: 'Revoke access', destructive: true };
 }
 
 export function ShareLinkRow({ link, state, onShowCode }: ShareLinkRowProps): ReactElement {
@@ -36,10 +36,11 @@ export function ShareLinkRow({ link, state, onShowCode }: ShareLinkRowProps): Re
     const requestConfirmation = useConfirmation();
     const { submit, isSubmitting, error } = useRequest(() => dispatch(revokeShareLink(link.id)));
     const title = link.viewerName ?? `Code ${link.code}`;
-    const actionLabel = state === 'expired' ? 'Remove' : 'Revoke';
+    const isExpired = state === 'expired';
+    const actionLabel = isExpired ? 'Remove' : 'Revoke';
 
     async function confirmAndRevokeLink(): Promise<void> {
-        if (state === 'expired' || (await requestConfirmation(createRevocationQuestion(link)))) {
+        if (isExpired || (await requestConfirmation(createConfirmationOptions(link)))) {
             await submit();
         }
     }
@@ -68,7 +69,11 @@ export function ShareLinkRow({ link, state, onShowCode }: ShareLinkRowProps): Re
             </View>
             {error !== null && state !== 'revoked' && (
                 <View style={styles.error}>
-                    <Notice tone="error" title="Not revoked yet" message={describeRequestError(error)} />
+                    <Notice
+                        tone="error"
+                        title={isExpired ? 'Not removed yet' : 'Not revoked yet'}
+                        message={describeRequestError(error)}
+                    />
                 </View>
             )}
         </>

@@ -4,4 +4,3 @@ export * from './inviteText';
 export * from './ShareLinkLoader';
 export * from './ShareLinkRow';
 export * from './shareLinks';
-export * from './useInviteActions';

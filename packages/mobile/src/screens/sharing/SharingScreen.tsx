@@ -3,17 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { AppButton, EmptyState, SectionHeader } from '../../components/common';
 import { ListScreen } from '../../components/layout';
-import {
-    getLinkState,
-    InviteCard,
-    InviteSheet,
-    listVisibleLinks,
-    ShareLinkLoader,
-    ShareLinkRow,
-    useInviteActions,
-} from '../../components/sharing';
+import { getLinkState, InviteCard, InviteSheet, listVisibleLinks, ShareLinkLoader, ShareLinkRow } from '../../components/sharing';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useInviteActions } from '../../hooks/useInviteActions';
 import { useShareLinkRefresh } from '../../hooks/useShareLinkRefresh';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { refreshShareLinks, selectShareLinks } from '../../state/sharing';
@@ -26,23 +19,29 @@ export function SharingScreen(): ReactElement {
     const links = useAppSelector((state) => selectShareLinks(state, ownerId));
     const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
     const [selectedLinkId, setSelectedLinkId] = useState<string>();
+    const [listKey, setListKey] = useState(0);
     useShareLinkRefresh(ownerId);
 
     const visibleLinks = listVisibleLinks(links, now);
     const pendingLinks = links.filter((link) => getLinkState(link, now) === 'pending');
-    const featuredLink = pendingLinks.find(({ id }) => id === selectedLinkId) ?? pendingLinks[0];
+    const selectedLink = pendingLinks.find(({ id }) => id === selectedLinkId) ?? pendingLinks[0];
+
+    function showInvite(link: ShareLink): void {
+        setSelectedLinkId(link.id);
+        // Remounting the list scrolls it to the top, where the selected code is.
+        setListKey((key) => key + 1);
+    }
 
     function showAndSendInvite(link: ShareLink): void {
         setIsInviteSheetOpen(false);
-        setSelectedLinkId(link.id);
+        showInvite(link);
         void sendInvite(link);
     }
 
     return (
         <>
             <ListScreen
-                // Remounting scrolls to the top, where the selected code is.
-                key={selectedLinkId}
+                key={listKey}
                 title="Sharing"
                 subtitle="Viewers can see your games. They can’t change them."
                 leading="none"
@@ -50,13 +49,13 @@ export function SharingScreen(): ReactElement {
                 listHeader={
                     visibleLinks.length > 0 && (
                         <>
-                            {featuredLink && <InviteCard link={featuredLink} />}
+                            {selectedLink && <InviteCard link={selectedLink} />}
                             <SectionHeader title="Your viewers" />
                         </>
                     )
                 }
                 renderRow={(link) => (
-                    <ShareLinkRow link={link} state={getLinkState(link, now)} onShowCode={() => setSelectedLinkId(link.id)} />
+                    <ShareLinkRow link={link} state={getLinkState(link, now)} onShowCode={() => showInvite(link)} />
                 )}
                 emptyState={
                     <ShareLinkLoader userId={ownerId} subject="viewers">

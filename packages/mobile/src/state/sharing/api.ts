@@ -1,5 +1,6 @@
 import type { Relation, ShareLink } from '@creasebook/shared';
 
+import { hasErrorCode } from '../../services/api';
 import { requestApi, requestList } from '../session';
 import type { AppThunk } from '../types';
 
@@ -15,6 +16,15 @@ export function postRedemption(userId: string, code: string): AppThunk<Promise<S
     return requestApi(userId, { method: 'POST', url: '/shares/redeem', data: { code } });
 }
 
+/** Succeeds if `linkId` no longer exists, which is the case after the other party has deleted their account. */
 export function deleteShareLink(userId: string, linkId: string): AppThunk<Promise<void>> {
-    return requestApi(userId, { method: 'DELETE', url: `/shares/${linkId}` });
+    return async (dispatch) => {
+        try {
+            await dispatch(requestApi(userId, { method: 'DELETE', url: `/shares/${linkId}` }));
+        } catch (error) {
+            if (!hasErrorCode(error, 'not_found')) {
+                throw error;
+            }
+        }
+    };
 }

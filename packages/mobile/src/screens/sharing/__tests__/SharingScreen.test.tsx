@@ -36,6 +36,29 @@ describe('inviting', () => {
         expect(phone.share.shareText).toHaveBeenCalledTimes(1);
     });
 
+    it('does not open the share sheet when the invite is cancelled during the request', async () => {
+        const { phone } = await renderGoaltender('/sharing');
+        const hold = phone.network.holdNextResponse('POST /shares');
+        await pressButton('Invite');
+        await pressButton('Create and send code');
+
+        await pressButton('Cancel');
+        await act(() => hold.release());
+        await advanceTime();
+
+        expect(phone.share.shareText).not.toHaveBeenCalled();
+    });
+
+    it('shows the code of the pending invite that is pressed', async () => {
+        await renderSharing({ code: 'K7MQ4X' });
+        await pressButton('Invite');
+        await pressButton('Create and send code');
+
+        await pressButton(/^Code K7MQ4X/);
+
+        expect(screen.getByLabelText('Invite code K 7 M Q 4 X')).toBeOnTheScreen();
+    });
+
     it('sends a message that tells a newcomer what to do', async () => {
         const { phone } = await renderSharing({ code: 'K7MQ4X' });
 
@@ -110,6 +133,16 @@ describe('revoking', () => {
 
         expect(screen.getByText('Parent · Revoked')).toBeOnTheScreen();
         expect(readGamesAsViewer().status).toBe(403);
+    });
+
+    it('succeeds when the link no longer exists on the server', async () => {
+        const { phone } = await renderSharing();
+        phone.network.failNextRequest('DELETE /shares', { status: 404, code: 'not_found' });
+
+        await pressButton('Revoke Demo Parent');
+        await pressButton('Revoke access');
+
+        expect(screen.getByText('Parent · Revoked')).toBeOnTheScreen();
     });
 
     it('says that the viewer is not revoked when the request fails', async () => {

@@ -33,7 +33,7 @@ beforeEach(() => {
 });
 
 describe('with an open socket', () => {
-    it('gives a viewer a shot without waiting for a timer', async () => {
+    it('delivers a shot to a viewer without waiting for a timer', async () => {
         const { recordSave, getShotCount } = await followLiveGame();
 
         recordSave();
@@ -42,7 +42,7 @@ describe('with an open socket', () => {
         expect(getShotCount()).toBe(1);
     });
 
-    it('gives the owner a game from their other phone', async () => {
+    it('delivers a game to the owner’s other phone', async () => {
         const phone = new TestPhone();
         const { store, user } = await startSignedInStore(phone);
 
@@ -126,7 +126,7 @@ describe('after the socket closes', () => {
 });
 
 describe('connection lifetime', () => {
-    it('holds no socket in the background', async () => {
+    it('has no open socket in the background', async () => {
         const { phone } = await followLiveGame();
 
         phone.foreground.setValue(false);
@@ -145,7 +145,7 @@ describe('connection lifetime', () => {
         expect(listOpenSockets(phone)).toHaveLength(1);
     });
 
-    it('holds no socket after a sign-out', async () => {
+    it('has no open socket after a sign-out', async () => {
         const { phone, store, user } = await followLiveGame();
 
         store.dispatch(signedOut({ userId: user.id, reason: 'requested' }));

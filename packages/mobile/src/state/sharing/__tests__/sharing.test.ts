@@ -6,7 +6,7 @@ import { selectCachedOwnerIds, selectGames } from '../../records';
 import { syncNow } from '../../sync';
 import { leaveGoaltender, redeemInvite, refreshShareLinks, selectGoaltender } from '../index';
 
-const flushTimers = () => jest.advanceTimersByTimeAsync(900);
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 /** The viewer's socket receives no notifications, so only the request under test can reveal a change. */
 async function startViewer() {
@@ -18,7 +18,7 @@ async function startViewer() {
     async function followGoaltender(options = {}) {
         const goaltender = seedSharedGoaltender(phone.server, options);
         await store.dispatch(redeemInvite(goaltender.code));
-        await flushTimers();
+        await flushPromises();
         return goaltender;
     }
 
@@ -55,17 +55,17 @@ describe('losing access', () => {
         ['a link missing from the list', (userId) => refreshShareLinks(userId)],
     ])('removes only that goaltender’s cache after %s', async (_cause, createRequest) => {
         const { phone, store, userId, followGoaltender } = await startViewer();
-        const kept = await followGoaltender();
-        const revoked = await followGoaltender();
+        const activeGoaltender = await followGoaltender();
+        const revokingGoaltender = await followGoaltender();
 
-        revoked.revokeLink();
+        revokingGoaltender.revokeLink();
         await store.dispatch(createRequest(userId));
-        await flushTimers();
+        await flushPromises();
         phone.goOffline();
         const restartedStore = await startStore(phone);
 
-        expect(selectCachedOwnerIds(restartedStore.getState(), userId)).toEqual([kept.ownerId]);
-        expect(selectGoaltender(restartedStore.getState(), revoked.ownerId)).toBeUndefined();
+        expect(selectCachedOwnerIds(restartedStore.getState(), userId)).toEqual([activeGoaltender.ownerId]);
+        expect(selectGoaltender(restartedStore.getState(), revokingGoaltender.ownerId)).toBeUndefined();
     });
 
     it('cancels that goaltender’s reminders', async () => {
@@ -75,7 +75,7 @@ describe('losing access', () => {
 
         revokeLink();
         await store.dispatch(syncNow());
-        await flushTimers();
+        await flushPromises();
 
         expect(phone.push.scheduledReminders.size).toBe(0);
     });
@@ -87,7 +87,7 @@ describe('losing access', () => {
 
         await store.dispatch(leaveGoaltender(ownerId));
         await hold.release();
-        await flushTimers();
+        await flushPromises();
 
         expect(selectCachedOwnerIds(store.getState(), userId)).toEqual([]);
     });

@@ -1,10 +1,10 @@
 import type { ShareLink } from '@creasebook/shared';
 import * as Clipboard from 'expo-clipboard';
 
-import { createInviteMessage } from './inviteText';
-import { useServices } from '../../hooks/useServices';
-import { reportError } from '../../services/crashReporting/reportError';
-import { showToast } from '../common';
+import { createInviteMessage } from '../components/sharing/inviteText';
+import { useServices } from './useServices';
+import { reportError } from '../services/crashReporting/reportError';
+import { showToast } from '../components/common';
 
 type InviteAction = (link: ShareLink) => Promise<void>;
 
