@@ -1,7 +1,7 @@
 import type { Game } from '@creasebook/shared';
 
 import { showToast } from '../components/common';
-import { formatCount, formatMatchup } from '../formatting';
+import { formatCount, formatDate, formatMatchup } from '../formatting';
 import { useConfirmation } from './useConfirmation';
 import { useAppDispatch } from '../state/hooks';
 import { deleteGame } from '../state/records';
@@ -13,12 +13,10 @@ export function useDeleteGame(): (game: Game) => Promise<boolean> {
 
     return async function confirmAndDeleteGame(game) {
         const shotClause = game.shots > 0 ? ` and its ${formatCount(game.shots, 'shot')}` : '';
+        const recalculationClause = game.status === 'final' ? ' Statistics and badges will be recalculated without it.' : '';
         const isConfirmed = await requestConfirmation({
             title: `Delete the game ${formatMatchup(game)}${shotClause}?`,
-            message:
-                game.status === 'final'
-                    ? 'Statistics and badges will be recalculated without it. This can’t be undone.'
-                    : 'This can’t be undone.',
+            message: `Its date is ${formatDate(game.startAt)}.${recalculationClause} This can’t be undone.`,
             confirmLabel: 'Delete',
             destructive: true,
         });

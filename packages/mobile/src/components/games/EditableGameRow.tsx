@@ -7,6 +7,7 @@ import { formatMatchup } from '../../formatting';
 import { MIN_TOUCH_TARGET, spacing, useAppTheme } from '../../styles';
 import { Icon } from '../common';
 import { GameActionsSheet } from './GameActionsSheet';
+import { formatGameDate } from './gameDescriptions';
 import { GameRow } from './GameRow';
 
 /** A game row with a menu that edits or deletes the game. */
@@ -20,7 +21,7 @@ export const EditableGameRow = memo(function EditableGameRow({ game }: { game: G
             </View>
             <TouchableRipple
                 role="button"
-                aria-label={`Options for the game ${formatMatchup(game)}`}
+                aria-label={`Options for the game ${formatMatchup(game)} on ${formatGameDate(game.startAt)}`}
                 onPress={() => setIsMenuOpen(true)}
                 style={styles.menuButton}
             >

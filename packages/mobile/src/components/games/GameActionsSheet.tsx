@@ -6,6 +6,7 @@ import { formatMatchup } from '../../formatting';
 import { useDeleteGame } from '../../hooks/useDeleteGame';
 import { useAppTheme } from '../../styles';
 import { BottomSheet, Icon, ListRow, RowGroup } from '../common';
+import { formatGameDate } from './gameDescriptions';
 
 export function GameActionsSheet({ game, onDismiss }: { game: Game; onDismiss: () => void }): ReactElement {
     const { colors } = useAppTheme();
@@ -22,7 +23,7 @@ export function GameActionsSheet({ game, onDismiss }: { game: Game; onDismiss: (
     }
 
     return (
-        <BottomSheet title={formatMatchup(game)} onDismiss={onDismiss}>
+        <BottomSheet title={`${formatGameDate(game.startAt)} ${formatMatchup(game)}`} onDismiss={onDismiss}>
             <RowGroup>
                 <ListRow
                     title="Edit details"

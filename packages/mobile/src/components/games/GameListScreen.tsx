@@ -3,13 +3,15 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { spacing } from '../../styles';
 import { RowGroupItem, SectionHeader } from '../common';
-import { ScreenFrame } from '../layout';
+import { ScreenFrame, type ScrollingScreenProps, useScrollProps } from '../layout';
+import { FirstDownloadProgress } from '../sync';
 import { groupGamesByPhase } from './gameSchedule';
-import { type ScrollingScreenProps, useScrollProps } from '../layout/useScrollProps';
 
 interface GameListScreenProps extends ScrollingScreenProps {
+    ownerId: string;
     /** Ordered oldest first. */
     games: readonly GameWithShots[];
     Row: ComponentType<{ game: GameWithShots }>;
@@ -21,8 +23,9 @@ const COLLAPSED_UPCOMING_COUNT = 3;
 const RENDER_WINDOW_SIZE = 5;
 
 /** A virtualized list of games, in sections by phase. A long schedule starts collapsed, so that results stay in view. */
-export function GameListScreen({ games, Row, emptyState, ...screenProps }: GameListScreenProps): ReactElement {
+export function GameListScreen({ ownerId, games, Row, emptyState, ...screenProps }: GameListScreenProps): ReactElement {
     const scrollProps = useScrollProps(screenProps);
+    const isDownloaded = useIsDownloaded(ownerId);
     const { live, stale, overdue, upcoming, final } = groupGamesByPhase(games, useCurrentTime());
     const [isScheduleExpanded, setIsScheduleExpanded] = useState(false);
 
@@ -42,6 +45,12 @@ export function GameListScreen({ games, Row, emptyState, ...screenProps }: GameL
         { key: 'final', title: 'Played', data: final },
     ];
 
+    const downloadNotice = (
+        <View style={styles.downloadNotice}>
+            <FirstDownloadProgress ownerId={ownerId} />
+        </View>
+    );
+
     return (
         <ScreenFrame {...screenProps}>
             <SectionList
@@ -60,13 +69,15 @@ export function GameListScreen({ games, Row, emptyState, ...screenProps }: GameL
                     </RowGroupItem>
                 )}
                 renderSectionFooter={() => <View style={styles.sectionFooter} />}
-                ListEmptyComponent={emptyState}
+                ListHeaderComponent={isDownloaded ? null : downloadNotice}
+                ListEmptyComponent={isDownloaded ? emptyState : null}
             />
         </ScreenFrame>
     );
 }
 
 const styles = StyleSheet.create({
+    downloadNotice: { marginBottom: spacing.lg },
     sectionHeader: { paddingBottom: spacing.sm },
     sectionFooter: { height: spacing.lg },
 });

@@ -10,24 +10,21 @@ import { describeFinalGame } from './gameDescriptions';
 import { DateTile, ResultTile } from './GameTiles';
 import { LiveChip } from './LiveChip';
 
-interface GameRowProps {
+interface GameRowContentProps {
     game: GameWithShots;
-    /** Defaults to opening the game. */
-    onPress?: () => void;
+    onPress: () => void;
 }
 
-export const GameRow = memo(function GameRow({
-    game,
-    onPress = () => router.navigate(`/game/${game.id}`),
-}: GameRowProps): ReactElement {
+export const GameRow = memo(function GameRow({ game }: { game: GameWithShots }): ReactElement {
+    const openGame = (): void => router.navigate(`/game/${game.id}`);
     return game.status === 'final' && game.result !== null ? (
-        <FinalGameRow game={game} result={game.result} onPress={onPress} />
+        <FinalGameRow game={game} result={game.result} onPress={openGame} />
     ) : (
-        <UnfinishedGameRow game={game} onPress={onPress} />
+        <UnfinishedGameRow game={game} onPress={openGame} />
     );
 });
 
-function FinalGameRow({ game, result, onPress }: GameRowProps & { result: GameResult }): ReactElement {
+function FinalGameRow({ game, result, onPress }: GameRowContentProps & { result: GameResult }): ReactElement {
     const title = formatMatchup(game);
     const description = describeFinalGame(game);
     const savePercentage = formatSavePercentage(game.saves, game.shots);
@@ -43,7 +40,7 @@ function FinalGameRow({ game, result, onPress }: GameRowProps & { result: GameRe
     );
 }
 
-function UnfinishedGameRow({ game, onPress }: GameRowProps): ReactElement {
+function UnfinishedGameRow({ game, onPress }: GameRowContentProps): ReactElement {
     const now = useCurrentTime();
     const rowProps = { title: formatMatchup(game), leading: <DateTile date={game.startAt} />, onPress };
 

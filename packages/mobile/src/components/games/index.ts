@@ -15,5 +15,6 @@ export * from './GameTiles';
 export * from './LiveChip';
 export * from './LiveGameCard';
 export * from './OpponentFields';
+export * from './PendingDownloadState';
 export * from './ScheduleFields';
 export * from './StartGameButton';

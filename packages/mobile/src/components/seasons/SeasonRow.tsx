@@ -25,7 +25,8 @@ export const SeasonRow = memo(function SeasonRow({ season, games = [], isCurrent
         { label: 'GAA', value: formatGoalsAgainstAverage(summary.goalsAgainstAverage) },
         { label: 'save %', value: formatSavePercentage(summary.saves, summary.shots) },
     ];
-    const labelParts = [season.name, formatSeasonDates(season), ...figures.map(({ label, value }) => `${value} ${label}`)];
+    const nameLabel = isCurrent ? `${season.name}, current season` : season.name;
+    const labelParts = [nameLabel, formatSeasonDates(season), ...figures.map(({ label, value }) => `${value} ${label}`)];
 
     return (
         <TouchableRipple role="button" aria-label={labelParts.join(', ')} onPress={() => router.navigate(`/season/${season.id}`)}>

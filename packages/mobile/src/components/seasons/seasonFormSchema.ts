@@ -30,17 +30,19 @@ export function toSeasonFormValues({ name, startDate, endDate }: SeasonFields): 
     return { name, startDate: moment(startDate).toDate(), endDate: moment(endDate).toDate() };
 }
 
-/** Returns the September-to-August season that contains `today`, named like "2026–27", or the next one if that name is in use. */
+/** Returns the September-to-August season that contains `today`, named like "2026–27", or the next one whose name is unused. */
 export function createNewSeasonValues(today: Date, existingNames: readonly string[]): SeasonFormValues {
-    const startYear = today.getMonth() >= SEPTEMBER ? today.getFullYear() : today.getFullYear() - 1;
-    const values = createValuesForYear(startYear);
-    return existingNames.some((name) => name.startsWith(values.name)) ? createValuesForYear(startYear + 1) : values;
-}
-
-function createValuesForYear(startYear: number): SeasonFormValues {
+    let startYear = today.getMonth() >= SEPTEMBER ? today.getFullYear() : today.getFullYear() - 1;
+    while (existingNames.some((name) => name.includes(formatSeasonName(startYear)))) {
+        startYear += 1;
+    }
     return {
-        name: `${startYear}–${String(startYear + 1).slice(-2)}`,
+        name: formatSeasonName(startYear),
         startDate: new Date(startYear, SEPTEMBER, 1),
         endDate: new Date(startYear + 1, AUGUST, 31),
     };
+}
+
+function formatSeasonName(startYear: number): string {
+    return `${startYear}–${String(startYear + 1).slice(-2)}`;
 }

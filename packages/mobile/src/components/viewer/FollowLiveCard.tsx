@@ -6,11 +6,21 @@ import { useLiveGamePolling } from '../../hooks/useLiveGamePolling';
 import { AppButton } from '../common';
 import { LiveGameCard } from '../games';
 
-export function FollowLiveCard({ displayName, game }: { displayName: string; game: GameWithShots }): ReactElement {
+interface FollowLiveCardProps {
+    displayName: string;
+    game: GameWithShots;
+    isEmphasized: boolean;
+}
+
+export function FollowLiveCard({ displayName, game, isEmphasized }: FollowLiveCardProps): ReactElement {
     useLiveGamePolling(game.ownerId);
     return (
         <LiveGameCard title={displayName} game={game}>
-            <AppButton variant="accent" label="Follow live" onPress={() => router.navigate(`/game/${game.id}/follow`)} />
+            <AppButton
+                variant={isEmphasized ? 'accent' : 'primary'}
+                label="Follow live"
+                onPress={() => router.navigate(`/game/${game.id}/follow`)}
+            />
         </LiveGameCard>
     );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { returnToViewerHome } from './NoAccessScreen';
+import { returnToViewerHome } from './returnToViewerHome';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useGoaltender } from '../../hooks/useGoaltender';
 import { useSubmitOnce } from '../../hooks/useSubmitOnce';

@@ -1,14 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { AppButton, EmptyState } from '../common';
 import { Screen } from '../layout';
 import { ShareLinkLoader } from '../sharing';
-
-export function returnToViewerHome(): void {
-    router.dismissTo('/viewer');
-}
+import { returnToViewerHome } from './returnToViewerHome';
 
 export function NoAccessScreen(): ReactElement {
     const userId = useCurrentUser().id;
@@ -18,7 +14,7 @@ export function NoAccessScreen(): ReactElement {
                 <EmptyState
                     icon="lock-outline"
                     title="No access"
-                    message="This goaltender’s games aren’t shared with you. Ask for a new invite code to follow them."
+                    message="This goaltender’s games aren’t shared with you. Ask them for a new invite code."
                 >
                     <AppButton label="Back to your goaltenders" onPress={returnToViewerHome} />
                 </EmptyState>

@@ -1,7 +1,10 @@
 import { findCurrentSeason, type Season } from '@creasebook/shared';
+import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { NextBadgeCard } from '../../components/achievements';
+import { AppButton } from '../../components/common';
+import { PendingDownloadState } from '../../components/games';
 import { FirstSeasonPrompt, GameActions, RecentGames } from '../../components/home';
 import { Screen, type ScreenHeaderProps } from '../../components/layout';
 import { SeasonFigures } from '../../components/seasons';
@@ -11,22 +14,36 @@ import { formatCount } from '../../formatting';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { useSeasonSummary } from '../../hooks/useSeasonSummary';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectGames, selectSeasons } from '../../state/records';
-import { selectFirstDownloadStatus, syncNow } from '../../state/sync';
+import { syncNow } from '../../state/sync';
 
 export function HomeScreen(): ReactElement {
     const ownerId = useCurrentUser().id;
     const now = useCurrentTime();
     const seasons = useAppSelector((state) => selectSeasons(state, ownerId));
-    const isDownloading = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'downloading');
+    const isDownloaded = useIsDownloaded(ownerId);
     const season = findCurrentSeason(seasons, now);
 
-    return season ? (
-        <SeasonDashboard season={season} now={now} />
-    ) : (
-        <HomeFrame>{!isDownloading && <FirstSeasonPrompt />}</HomeFrame>
+    if (season) {
+        return <SeasonDashboard season={season} now={now} />;
+    }
+    return (
+        <HomeFrame>
+            {isDownloaded ? (
+                <FirstSeasonPrompt />
+            ) : (
+                <PendingDownloadState ownerId={ownerId}>
+                    <AppButton
+                        variant="text"
+                        label="Start a season without waiting"
+                        onPress={() => router.navigate('/season/new')}
+                    />
+                </PendingDownloadState>
+            )}
+        </HomeFrame>
     );
 }
 
@@ -38,6 +55,7 @@ function SeasonDashboard({ season, now }: { season: Season; now: Date }): ReactE
             subtitle={`${season.name} · ${formatCount(summary.shots, 'shot')}`}
             headerContent={<SeasonFigures summary={summary} />}
         >
+            <FirstDownloadProgress ownerId={season.ownerId} />
             <GameActions games={games} now={now} />
             <RecentGames ownerId={season.ownerId} />
             <NextBadgeCard ownerId={season.ownerId} />
@@ -65,7 +83,6 @@ function HomeFrame({ children, ...headerProps }: HomeFrameProps): ReactElement {
             onRefresh={() => dispatch(syncNow())}
         >
             <RejectionNotice />
-            <FirstDownloadProgress ownerId={user.id} />
             {children}
         </Screen>
     );

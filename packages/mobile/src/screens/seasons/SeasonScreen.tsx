@@ -6,6 +6,7 @@ import { AppButton, EmptyState, HeaderButton } from '../../components/common';
 import { EditableGameRow, GameListScreen } from '../../components/games';
 import { NotFoundScreen } from '../../components/layout';
 import { describeSeasonSummary, formatSeasonDates, SeasonFigures } from '../../components/seasons';
+import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { useRouteSeason } from '../../hooks/useRouteSeason';
 import { useSeasonGames } from '../../hooks/useSeasonGames';
 import { useSeasonSummary } from '../../hooks/useSeasonSummary';
@@ -22,6 +23,7 @@ function SeasonGames({ season }: { season: Season }): ReactElement {
     const dispatch = useAppDispatch();
     const games = useSeasonGames(season);
     const summary = useSeasonSummary(season);
+    const isDownloaded = useIsDownloaded(season.ownerId);
     const { shareSeasonReport } = useShareReport();
     const newGameButton = (
         <AppButton
@@ -49,6 +51,7 @@ function SeasonGames({ season }: { season: Season }): ReactElement {
                 </>
             }
             headerContent={<SeasonFigures summary={summary} />}
+            ownerId={season.ownerId}
             games={games}
             Row={EditableGameRow}
             emptyState={
@@ -60,7 +63,7 @@ function SeasonGames({ season }: { season: Season }): ReactElement {
                     {newGameButton}
                 </EmptyState>
             }
-            floatingAction={games.length > 0 && newGameButton}
+            floatingAction={(games.length > 0 || !isDownloaded) && newGameButton}
             onRefresh={() => dispatch(syncNow())}
         />
     );

@@ -2,37 +2,35 @@ import { findCurrentSeason, type Season, sortSeasons } from '@creasebook/shared'
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { EmptyState, Select } from '../../components/common';
-import { GameListScreen, GameRow } from '../../components/games';
+import { GameListScreen, GameRow, PendingDownloadState } from '../../components/games';
 import { Screen } from '../../components/layout';
 import { describeSeasonSummary, SeasonFigures } from '../../components/seasons';
-import { FirstDownloadProgress } from '../../components/sync';
 import { LeaveButton } from '../../components/viewer';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useGoaltender } from '../../hooks/useGoaltender';
+import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { useLiveGamePolling } from '../../hooks/useLiveGamePolling';
 import { useSeasonGames } from '../../hooks/useSeasonGames';
 import { useSeasonSummary } from '../../hooks/useSeasonSummary';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectSeasons } from '../../state/records';
-import { selectFirstDownloadStatus, syncNow } from '../../state/sync';
+import { syncNow } from '../../state/sync';
 
-const NO_GAMES_STATE = (
-    <EmptyState icon="hockey-puck" title="No games yet" message="Games will show here as soon as they’re added." />
-);
+const NO_GAMES_STATE = <EmptyState icon="hockey-puck" title="No games yet" message="Games show here once they’re added." />;
 
 export function ViewerGamesScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const { ownerId, displayName } = useGoaltender();
     const now = useCurrentTime();
     const seasons = useAppSelector((state) => selectSeasons(state, ownerId));
-    const isDownloaded = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'complete');
+    const isDownloaded = useIsDownloaded(ownerId);
     const [selectedSeasonId, setSelectedSeasonId] = useState<string>();
     const season = seasons.find(({ id }) => id === selectedSeasonId) ?? findCurrentSeason(seasons, now);
 
-    if (!season || !isDownloaded) {
+    if (!season) {
         return (
             <Screen title={displayName} actions={<LeaveButton />} onRefresh={() => dispatch(syncNow())}>
-                {isDownloaded ? NO_GAMES_STATE : <FirstDownloadProgress ownerId={ownerId} />}
+                {isDownloaded ? NO_GAMES_STATE : <PendingDownloadState ownerId={ownerId} />}
             </Screen>
         );
     }
@@ -67,6 +65,7 @@ function ViewedSeasonGames({ season, seasonPicker }: { season: Season; seasonPic
                     {seasonPicker}
                 </>
             }
+            ownerId={season.ownerId}
             games={games}
             Row={GameRow}
             emptyState={NO_GAMES_STATE}

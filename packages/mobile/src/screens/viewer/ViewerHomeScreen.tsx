@@ -36,10 +36,11 @@ export function ViewerHomeScreen(): ReactElement {
     const activities = sortByLatestGame(
         zipWith(goaltenders, careers, (goaltender, games) => getGoaltenderActivity(goaltender, games, now))
     );
+    const liveGames = activities.flatMap(({ displayName, liveGame }) => (liveGame ? [{ displayName, game: liveGame }] : []));
     const headerCards = [
-        ...activities.flatMap(({ id, displayName, liveGame }) =>
-            liveGame ? <FollowLiveCard key={id} displayName={displayName} game={liveGame} /> : []
-        ),
+        ...liveGames.map(({ displayName, game }, index) => (
+            <FollowLiveCard key={game.id} displayName={displayName} game={game} isEmphasized={index === 0} />
+        )),
         ...lostLinks.map((link) => <LostAccessNotice key={link.id} link={link} />),
     ];
 

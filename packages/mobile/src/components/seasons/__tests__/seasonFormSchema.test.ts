@@ -11,6 +11,10 @@ describe('createNewSeasonValues', () => {
     it('prefills the next season once the current one exists', () => {
         expect(createNewSeasonValues(new Date('2027-08-15T12:00'), ['2026–27 U13']).name).toBe('2027–28');
     });
+
+    it('skips every season that exists', () => {
+        expect(createNewSeasonValues(new Date('2027-08-15T12:00'), ['U13 2026–27', '2027–28']).name).toBe('2028–29');
+    });
 });
 
 describe('seasonFormSchema', () => {

@@ -20,7 +20,9 @@ describe('the list of seasons', () => {
     it('shows a season’s name, dates and game count', async () => {
         await renderGoaltender('/seasons', buildSchedule(GAMES));
 
-        expect(screen.getByRole('button', { name: /^2026–27, Sep 1, 2026 – Aug 31, 2027, 2 games/ })).toBeOnTheScreen();
+        expect(
+            screen.getByRole('button', { name: /^2026–27, current season, Sep 1, 2026 – Aug 31, 2027, 2 games/ })
+        ).toBeOnTheScreen();
     });
 });
 
@@ -67,12 +69,20 @@ describe('the season form', () => {
 });
 
 describe('deleting a season', () => {
-    it('names the season and its game count, then removes both', async () => {
+    it('names the season and its game count in the confirmation', async () => {
+        await openSeason();
+
+        await pressButton('Edit season');
+        await pressButton('Delete season');
+
+        expect(screen.getByText('Delete 2026–27 and its 2 games?')).toBeOnTheScreen();
+    });
+
+    it('removes the season and its games', async () => {
         const { listUploaded } = await openSeason();
 
         await pressButton('Edit season');
         await pressButton('Delete season');
-        expect(screen.getByText('Delete 2026–27 and its 2 games?')).toBeOnTheScreen();
         await pressButton('Delete');
 
         expect(await listUploaded('seasons')).toEqual([]);
@@ -88,6 +98,17 @@ describe('deleting a season', () => {
         await pressButton('Delete');
 
         expect(screen.getByText('No seasons yet')).toBeOnTheScreen();
+    });
+
+    it('returns to the list from a season that was opened on Home', async () => {
+        const { getPathname } = await renderGoaltender('/home', buildSchedule(GAMES));
+        await pressButton('See all');
+
+        await pressButton('Edit season');
+        await pressButton('Delete season');
+        await pressButton('Delete');
+
+        expect(getPathname()).toBe('/seasons');
     });
 });
 
@@ -108,12 +129,21 @@ describe('a season’s games', () => {
         expect(screen.getByText('vs Team 23')).toBeOnTheScreen();
     });
 
+    it('names the opponent, shot count and date before deleting a game', async () => {
+        await openSeason();
+
+        await pressButton('Options for the game vs Harbour Hawks on Jan 9');
+        await pressButton('Delete game');
+
+        expect(screen.getByText('Delete the game vs Harbour Hawks and its 20 shots?')).toBeOnTheScreen();
+        expect(screen.getByText(/Its date is Jan 9, 2027/)).toBeOnTheScreen();
+    });
+
     it('deletes a game from its row’s menu', async () => {
         const { listUploaded } = await openSeason();
 
-        await pressButton('Options for the game vs Harbour Hawks');
+        await pressButton('Options for the game vs Harbour Hawks on Jan 9');
         await pressButton('Delete game');
-        expect(screen.getByText('Delete the game vs Harbour Hawks and its 20 shots?')).toBeOnTheScreen();
         await pressButton('Delete');
 
         expect(await listUploaded('games')).toMatchObject([{ opponent: 'Valley Storm' }]);
@@ -122,7 +152,7 @@ describe('a season’s games', () => {
     it('edits a game from its row’s menu', async () => {
         await openSeason();
 
-        await pressButton('Options for the game vs Valley Storm');
+        await pressButton('Options for the game vs Valley Storm on Jan 23');
         await pressButton('Edit details');
         await enterText('Opponent', 'Eastview Kings');
         await pressButton('Save game');

@@ -4,11 +4,13 @@ import path from 'node:path';
 import { buildShots } from '@creasebook/shared/src/__tests__/builders';
 import { act, screen } from '@testing-library/react-native';
 
+import { listAccentButtonLabels } from '../../../../test/accentButtons';
 import { layOutRinks, logShot } from '../../../../test/gameScreens';
 import { advanceTime, enterText, pressButton, pressControl, renderApp, restartApp } from '../../../../test/renderApp';
 import { buildLiveGame, GAME_DAY_NOON } from '../../../../test/scheduleFixtures';
 import { seedSharedGoaltender } from '../../../../test/sharingFixtures';
 import { TestPhone } from '../../../../test/TestPhone';
+import { getCursorKey } from '../../../storage/keys';
 
 const LIVE_GAMES = [buildLiveGame('2027-01-16T11:30', buildShots(3, 1))];
 
@@ -19,7 +21,7 @@ function listGoaltenderRoutes() {
         .map((fileName) => `/${fileName}`.replace(/\/\(tabs\)|(\/index)?\.tsx$/g, '').replace(/(\w+)\/\[id\]/, '$1/:$1Id'));
 }
 
-function fillRoute(route, parameters) {
+function interpolateRoute(route, parameters) {
     return route.replace(/:(\w+)/, (_match, name) => parameters[name]);
 }
 
@@ -28,7 +30,7 @@ function seedLinkedViewer(games = undefined) {
     const phone = new TestPhone();
     const { user, deviceSecret } = phone.server.seedAccount({ role: 'viewer', displayName: 'Demo Parent' });
     const goaltender = seedSharedGoaltender(phone.server, { viewerId: user.id, games });
-    return { phone, goaltender, renderViewer: (url = '/') => renderApp(phone, { deviceSecret, url }) };
+    return { phone, viewerId: user.id, goaltender, renderViewer: (url = '/') => renderApp(phone, { deviceSecret, url }) };
 }
 
 describe('acceptance check 6', () => {
@@ -74,7 +76,7 @@ describe('acceptance check 8', () => {
         'closes %s at once when the viewer is revoked',
         async (route) => {
             const { goaltender, renderViewer } = seedLinkedViewer(LIVE_GAMES);
-            await renderViewer(fillRoute(route, goaltender));
+            await renderViewer(interpolateRoute(route, goaltender));
 
             goaltender.revokeLink();
             await advanceTime();
@@ -88,16 +90,16 @@ describe('links to edit routes', () => {
     it.each(listGoaltenderRoutes())('redirects %s to Viewer Home', async (route) => {
         const { goaltender, renderViewer } = seedLinkedViewer(LIVE_GAMES);
 
-        const { getPathname } = await renderViewer(fillRoute(route, goaltender));
+        const { getPathname } = await renderViewer(interpolateRoute(route, goaltender));
 
         expect(getPathname()).toBe('/viewer');
     });
 
     it('shows no access to a goaltender who is not linked', async () => {
         const { phone, renderViewer } = seedLinkedViewer();
-        const stranger = seedSharedGoaltender(phone.server);
+        const unlinkedGoaltender = seedSharedGoaltender(phone.server);
 
-        await renderViewer(`/goaltender/${stranger.ownerId}/games`);
+        await renderViewer(`/goaltender/${unlinkedGoaltender.ownerId}/games`);
 
         expect(screen.getByText('No access')).toBeOnTheScreen();
     });
@@ -111,6 +113,16 @@ describe('a live game', () => {
         await pressButton('Follow live');
 
         expect(getPathname()).toBe(`/game/${goaltender.gameId}/follow`);
+    });
+
+    it('emphasizes one button when two goaltenders are playing', async () => {
+        const { phone, viewerId, renderViewer } = seedLinkedViewer(LIVE_GAMES);
+        seedSharedGoaltender(phone.server, { viewerId, games: LIVE_GAMES });
+
+        await renderViewer();
+
+        expect(screen.getAllByRole('button', { name: 'Follow live' })).toHaveLength(2);
+        expect(listAccentButtonLabels()).toEqual(['Follow live']);
     });
 
     it('gets a shot by the next poll when the open socket loses its notification', async () => {
@@ -143,6 +155,18 @@ describe('offline reading', () => {
         await restartApp(phone);
         await pressButton(/Demo Goalie/);
 
+        expect(screen.getByText('Jan 9 · 24 of 28')).toBeOnTheScreen();
+    });
+
+    it('shows the cached games while a corrupt cache waits to download again', async () => {
+        const { phone, viewerId, goaltender, renderViewer } = seedLinkedViewer();
+        await renderViewer();
+        await act(async () => phone.goOffline());
+        await phone.keyValueStorage.setItem(getCursorKey({ userId: viewerId, ownerId: goaltender.ownerId }), 'not JSON');
+
+        await restartApp(phone, { url: `/goaltender/${goaltender.ownerId}/games` });
+
+        expect(screen.getByText('Waiting to download')).toBeOnTheScreen();
         expect(screen.getByText('Jan 9 · 24 of 28')).toBeOnTheScreen();
     });
 });
