@@ -1,6 +1,8 @@
 import { buildShots } from '@creasebook/shared/src/__tests__/builders';
+import { noop } from 'es-toolkit';
 
 import {
+    API_URL,
     captureScreen,
     createAccount,
     createAccountWithCareer,
@@ -14,7 +16,7 @@ import {
 } from '../support';
 import { LIVE_GAME, SCHEDULED_GAME, uploadGame } from '../support/games';
 
-const getTimeInHours = (hourCount: number) => new Date(Date.now() + hourCount * 3_600_000).toISOString();
+const createTimestampInHours = (hourCount: number) => new Date(Date.now() + hourCount * 3_600_000).toISOString();
 
 test('a new goaltender', async ({ page }) => {
     await signIn(page, await createAccount());
@@ -36,7 +38,9 @@ test('a new goaltender', async ({ page }) => {
 test('a goaltender on game day', async ({ page }) => {
     const account = await createAccountWithCareer({ gameCount: 34, seasonCount: 2 });
     const seasonId = account.career.seasons.at(-1).id;
-    await uploadGame(account, { ...SCHEDULED_GAME, seasonId, opponent: 'Northside Wolves', startAt: getTimeInHours(4) });
+    const startAt = new Date(new Date().setHours(16, 30, 0, 0)).toISOString();
+    await uploadGame(account, { ...SCHEDULED_GAME, seasonId, opponent: 'Northside Wolves', startAt });
+    await page.clock.setSystemTime(new Date().setHours(12, 0, 0, 0));
     await signIn(page, account);
     await captureScreen(page, 'home-game-day');
     await pressButton(page, 'New game');
@@ -62,9 +66,9 @@ test('unfinished games and long names, offline', async ({ page }) => {
     const gameFields = { seasonId: account.career.seasons[0].id, opponent: LONG_NAME };
     await account.client.patch(`/seasons/${gameFields.seasonId}`, { name: LONG_NAME });
     await uploadGame(account, { ...gameFields, ...LIVE_GAME }, buildShots(22, 2, { period: '3' }));
-    await uploadGame(account, { ...gameFields, ...LIVE_GAME, startAt: getTimeInHours(-26) }, buildShots(9, 1));
+    await uploadGame(account, { ...gameFields, ...LIVE_GAME, startAt: createTimestampInHours(-26) }, buildShots(9, 1));
     for (const hourCount of [-50, -74, 48, 96, 144, 192]) {
-        await uploadGame(account, { ...gameFields, ...SCHEDULED_GAME, startAt: getTimeInHours(hourCount) });
+        await uploadGame(account, { ...gameFields, ...SCHEDULED_GAME, startAt: createTimestampInHours(hourCount) });
     }
     await signIn(page, account);
     await goOffline(page);
@@ -87,4 +91,20 @@ test('unfinished games and long names, offline', async ({ page }) => {
     await page.getByRole('textbox', { name: 'Period length (min)' }).fill('45');
     await pressButton(page, 'Save game');
     await captureScreen(page, 'game-setup-errors');
+});
+
+test('the first download', async ({ page }) => {
+    const account = await createAccountWithCareer({ gameCount: 3 });
+    await page.route(`${API_URL}/sync`, (route) => route.abort());
+    await signIn(page, account);
+    await captureScreen(page, 'home-load-failed');
+    await page.getByRole('tab', { name: 'Seasons' }).click();
+    await captureScreen(page, 'seasons-load-failed');
+    // The request never completes. Each reload restarts its timeout.
+    await page.route(`${API_URL}/sync`, noop);
+    for (const tabName of ['Home', 'Seasons']) {
+        await page.reload();
+        await page.getByRole('tab', { name: tabName }).click();
+        await captureScreen(page, `${tabName.toLowerCase()}-loading`);
+    }
 });

@@ -1,4 +1,5 @@
 import { buildShots } from '@creasebook/shared/src/__tests__/builders';
+import { noop } from 'es-toolkit';
 
 import { linkViewer } from '../../packages/mobile/dev/demo/seedClient';
 import {
@@ -13,9 +14,7 @@ import {
     test,
 } from '../support';
 import { LIVE_GAME, uploadGame } from '../support/games';
-import { backdateShareLink } from '../support/shareLinks';
-
-const createViewer = (displayName = 'Demo Parent') => createAccount({ displayName, role: 'viewer' });
+import { backdateShareLink, createViewer } from '../support/shareLinks';
 
 test('Sharing', async ({ page }) => {
     const owner = await createAccount();
@@ -100,4 +99,31 @@ test('a viewer of three goaltenders', async ({ page }) => {
     await goOffline(page);
     await pressButton(page, 'Back');
     await captureScreen(page, 'viewer-home-offline');
+});
+
+test('Sharing while the links load', async ({ page }) => {
+    await page.route(`${API_URL}/shares`, noop);
+    await signIn(page, await createAccount());
+    await page.getByRole('tab', { name: 'Sharing' }).click();
+    await captureScreen(page, 'sharing-loading');
+});
+
+test('a viewer’s first download', async ({ page }) => {
+    const viewer = await createViewer();
+    await linkViewer(await createAccountWithCareer({ gameCount: 3 }), viewer, 'parent');
+    await page.route(`${API_URL}/shares`, noop);
+    await page.route(`${API_URL}/changes*`, noop);
+    await signIn(page, viewer);
+    await captureScreen(page, 'viewer-loading');
+    await page.unroute(`${API_URL}/shares`);
+    await page.reload();
+    await page.getByText('Downloading games…').waitFor();
+    await captureScreen(page, 'viewer-home-downloading');
+    await page.reload();
+    await pressButton(page, /^Demo Goalie/);
+    await captureScreen(page, 'viewer-games-loading');
+    await goOffline(page);
+    await page.reload();
+    await page.getByText('Waiting to download').last().waitFor();
+    await captureScreen(page, 'viewer-games-load-failed');
 });
