@@ -1,10 +1,10 @@
 import type { ShareLink } from '@creasebook/shared';
 import * as Clipboard from 'expo-clipboard';
 
-import { createInviteMessage } from '../components/sharing/inviteText';
 import { useServices } from './useServices';
-import { reportError } from '../services/crashReporting/reportError';
 import { showToast } from '../components/common';
+import { createInviteMessage } from '../components/sharing/inviteText';
+import { reportError } from '../services/crashReporting/reportError';
 
 type InviteAction = (link: ShareLink) => Promise<void>;
 

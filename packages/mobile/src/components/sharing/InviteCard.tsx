@@ -2,8 +2,8 @@ import type { ShareLink } from '@creasebook/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useInviteActions } from '../../hooks/useInviteActions';
 import { formatWeekdayDate } from '../../formatting';
+import { useInviteActions } from '../../hooks/useInviteActions';
 import { useSubmitOnce } from '../../hooks/useSubmitOnce';
 import { radius, spacing, useAppTheme } from '../../styles';
 import { AppButton, Card, Figure, Overline, SecondaryText } from '../common';

@@ -1,6 +1,6 @@
 import { LIMITS } from '@creasebook/shared';
 import { type ReactElement, useRef, useState } from 'react';
-import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import OTPTextInput from 'react-native-otp-textinput';
 
 import { FIGURE_FONT_FAMILY, radius, spacing, useAppTheme } from '../../styles';
@@ -15,8 +15,6 @@ interface CodeInputProps {
 
 /** The library's default of one character a cell would truncate a paste. This fits the whole invite message. */
 const MAX_PASTE_LENGTH = 1_000;
-/** The library ignores non-ASCII characters. Only iOS has a keyboard type that excludes them. */
-const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'ascii-capable' : 'default';
 
 export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps): ReactElement {
     const { colors } = useAppTheme();
@@ -73,7 +71,7 @@ export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps
             defaultValue={value}
             selectTextOnFocus={isComplete}
             maxLength={MAX_PASTE_LENGTH}
-            keyboardType={KEYBOARD_TYPE}
+            keyboardType="default"
             autoCapitalize="characters"
             autoComplete="off"
             allowFontScaling={false}
