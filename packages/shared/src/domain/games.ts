@@ -27,7 +27,7 @@ export function isShutout(game: GameFormat & Pick<Game, 'status' | 'shots' | 'go
 }
 
 /** Returns the latest `updatedAt` of the game and its shots. Recording a shot does not change the game's own. */
-export function getLastChangeTime(game: GameWithShots): Date {
+function getLastChangeTime(game: GameWithShots): Date {
     return new Date(Math.max(Date.parse(game.updatedAt), ...game.shotEvents.map((shot) => Date.parse(shot.updatedAt))));
 }
 

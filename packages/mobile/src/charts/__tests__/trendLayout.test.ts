@@ -1,6 +1,6 @@
 import { calculateTrend } from '@creasebook/shared';
-
 import { buildCareer, buildGame, buildShots } from '@creasebook/shared/src/__tests__/builders';
+
 import { calculateTrendLayout } from '../trendLayout';
 
 const TYPICAL_GAME = buildGame(buildShots(9, 1));

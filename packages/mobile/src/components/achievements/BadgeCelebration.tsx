@@ -4,8 +4,8 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { Animated, Easing, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Portal, Text } from 'react-native-paper';
 
-import { FeaturedBadge, UNSCALED_WIDTH } from './FeaturedBadge';
 import { Confetti } from './Confetti';
+import { FeaturedBadge, UNSCALED_WIDTH } from './FeaturedBadge';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { celebrationEnded } from '../../state/achievements';

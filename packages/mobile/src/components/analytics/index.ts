@@ -2,6 +2,8 @@ export * from './AnalyticsLinks';
 export * from './CompareTab';
 export * from './GoalsOnNet';
 export * from './HeatMap';
+export * from './HeatMapCaption';
+export * from './HeatMapGrid';
 export * from './HeatMapTab';
 export * from './PeriodsTab';
 export * from './PeriodTable';

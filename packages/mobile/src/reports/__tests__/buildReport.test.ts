@@ -1,4 +1,5 @@
 import { buildGame, buildSeason, buildShots } from '@creasebook/shared/src/__tests__/builders';
+
 import { buildGameReport, buildSeasonReport } from '../buildReport';
 
 const GAMES = [

@@ -1,4 +1,5 @@
 import { buildGame, buildShots } from '@creasebook/shared/src/__tests__/builders';
+
 import { buildPeriodComparison, buildTotalsComparison } from '../buildComparison';
 
 function compareGames(label, leftGame, rightGame) {

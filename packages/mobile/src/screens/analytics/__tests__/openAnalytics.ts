@@ -1,4 +1,5 @@
 import { buildCareer } from '@creasebook/shared/src/__tests__/builders';
+
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { TestPhone } from '../../../../test/TestPhone';
 
