@@ -1,31 +1,48 @@
+import type { GameWithShots } from '@creasebook/shared';
 import { isEqual, partition } from 'es-toolkit';
 
+import { createGameEntry } from './entries';
 import { CURSOR_FORMAT, GAME_FORMAT, SEASONS_FORMAT } from './formats';
 import { getCursorKey, getGameKey, getSeasonsKey } from './keys';
-import type { Cursor, OwnerCache } from './types';
+import type { CacheScope, Cursor, GameEntry, OwnerCache } from './types';
 import { writeValue } from './valueFormat';
 import type { KeyValueStorage } from '../services/types';
 
+type CachedGame = GameEntry | GameWithShots;
+
+function getCachedGame(cache: OwnerCache, gameId: string): CachedGame | undefined {
+    return cache.changedGames[gameId] ?? cache.syncedGames[gameId];
+}
+
 /** Writes the changed values of one cache, in an order that loses nothing if the app stops between any two writes. */
 export class CacheWriter {
+    readonly scope: CacheScope;
     /** What storage holds. It is updated after each write, so a failed `writeCache` resumes where it stopped. */
-    readonly storedCache: OwnerCache;
+    private readonly stored: Pick<OwnerCache, 'seasons' | 'cursor'> & { games: Record<string, CachedGame> };
+    /** The cache that storage matches. Null while a `writeCache` is running and after one has failed. */
+    private lastWrittenCache: OwnerCache | null;
 
     constructor(
         private readonly storage: KeyValueStorage,
         storedCache: OwnerCache
     ) {
-        this.storedCache = { ...storedCache, games: { ...storedCache.games } };
+        const { userId, ownerId, seasons, syncedGames, changedGames, cursor } = storedCache;
+        this.scope = { userId, ownerId };
+        this.stored = { seasons, cursor, games: { ...syncedGames, ...changedGames } };
+        this.lastWrittenCache = storedCache;
     }
 
     /** Calls must not overlap. Rejects at the first write that fails. */
     async writeCache(cache: OwnerCache): Promise<void> {
-        const stored = this.storedCache;
-        const changedGameIds = Object.keys(cache.games).filter((id) => cache.games[id] !== stored.games[id]);
-        const [updatedGameIds, addedGameIds] = partition(changedGameIds, (id) => id in stored.games);
-        const removedGameIds = Object.keys(stored.games).filter((id) => !(id in cache.games));
+        const { stored } = this;
+        const [presentGameIds, removedGameIds] = partition(
+            this.listUnwrittenGameIds(cache),
+            (id) => getCachedGame(cache, id) !== undefined
+        );
+        const [updatedGameIds, addedGameIds] = partition(presentGameIds, (id) => id in stored.games);
         const addsSeason = Object.keys(cache.seasons).some((id) => !(id in stored.seasons));
         const removesRecord = removedGameIds.length > 0 || Object.keys(stored.seasons).some((id) => !(id in cache.seasons));
+        this.lastWrittenCache = null;
 
         // A cache that is being cleared must not keep a cursor that is past the removed records.
         if (removesRecord && (cache.cursor?.revision ?? 0) < (stored.cursor?.revision ?? 0)) {
@@ -36,35 +53,47 @@ export class CacheWriter {
             await this.writeSeasons(cache.seasons);
         }
         // The copy of a rejected game precedes the deletion of its original.
-        await this.writeGames(cache, [...addedGameIds, ...updatedGameIds, ...removedGameIds]);
+        for (const gameId of [...addedGameIds, ...updatedGameIds, ...removedGameIds]) {
+            await this.writeGame(cache, gameId);
+        }
         await this.writeSeasons(cache.seasons);
         await this.writeCursor(cache.cursor);
+        this.lastWrittenCache = cache;
     }
 
-    private async writeGames(cache: OwnerCache, gameIds: string[]): Promise<void> {
-        for (const gameId of gameIds) {
-            const entry = cache.games[gameId];
-            await writeValue(this.storage, getGameKey(cache, gameId), GAME_FORMAT, entry ?? null);
-            if (entry) {
-                this.storedCache.games[gameId] = entry;
-            } else {
-                delete this.storedCache.games[gameId];
-            }
+    /** A local edit keeps the reference of `syncedGames`, so recording a shot compares only the changed games. */
+    private listUnwrittenGameIds(cache: OwnerCache): string[] {
+        const candidates =
+            cache.syncedGames === this.lastWrittenCache?.syncedGames
+                ? { ...this.lastWrittenCache.changedGames, ...cache.changedGames }
+                : { ...this.stored.games, ...cache.syncedGames, ...cache.changedGames };
+        return Object.keys(candidates).filter((id) => getCachedGame(cache, id) !== this.stored.games[id]);
+    }
+
+    private async writeGame(cache: OwnerCache, gameId: string): Promise<void> {
+        const key = getGameKey(this.scope, gameId);
+        const game = getCachedGame(cache, gameId);
+        if (game) {
+            await writeValue(this.storage, key, GAME_FORMAT, 'serverVersion' in game ? game : createGameEntry(game));
+            this.stored.games[gameId] = game;
+        } else {
+            await this.storage.removeItem(key);
+            delete this.stored.games[gameId];
         }
     }
 
     private async writeSeasons(seasons: OwnerCache['seasons']): Promise<void> {
-        if (!isEqual(seasons, this.storedCache.seasons)) {
+        if (!isEqual(seasons, this.stored.seasons)) {
             const value = Object.keys(seasons).length > 0 ? seasons : null;
-            await writeValue(this.storage, getSeasonsKey(this.storedCache), SEASONS_FORMAT, value);
-            this.storedCache.seasons = seasons;
+            await writeValue(this.storage, getSeasonsKey(this.scope), SEASONS_FORMAT, value);
+            this.stored.seasons = seasons;
         }
     }
 
     private async writeCursor(cursor: Cursor | null): Promise<void> {
-        if (cursor !== this.storedCache.cursor) {
-            await writeValue(this.storage, getCursorKey(this.storedCache), CURSOR_FORMAT, cursor);
-            this.storedCache.cursor = cursor;
+        if (cursor !== this.stored.cursor) {
+            await writeValue(this.storage, getCursorKey(this.scope), CURSOR_FORMAT, cursor);
+            this.stored.cursor = cursor;
         }
     }
 }

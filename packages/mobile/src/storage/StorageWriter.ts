@@ -36,7 +36,7 @@ export class StorageWriter {
             this.cacheWriters[cacheKey] ??= new CacheWriter(this.storage, createOwnerCache(cache));
         }
         return Object.entries(this.cacheWriters).map(([cacheKey, writer]) =>
-            writer.writeCache(caches[cacheKey] ?? createOwnerCache(writer.storedCache))
+            writer.writeCache(caches[cacheKey] ?? createOwnerCache(writer.scope))
         );
     }
 

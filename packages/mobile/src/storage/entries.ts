@@ -1,7 +1,10 @@
+import type { GameWithShots } from '@creasebook/shared';
+import { isEqual } from 'es-toolkit';
+
 import type { CacheScope, GameEntry, OwnerCache, SeasonEntry } from './types';
 
 export function createOwnerCache({ userId, ownerId }: CacheScope): OwnerCache {
-    return { userId, ownerId, seasons: {}, games: {}, cursor: null };
+    return { userId, ownerId, seasons: {}, syncedGames: {}, changedGames: {}, cursor: null };
 }
 
 export function createSeasonEntry(): SeasonEntry {
@@ -15,9 +18,9 @@ export function createSeasonEntry(): SeasonEntry {
     };
 }
 
-export function createGameEntry(): GameEntry {
+export function createGameEntry(serverVersion: GameWithShots | null = null): GameEntry {
     return {
-        serverVersion: null,
+        serverVersion,
         edit: null,
         isDeletedOnServer: false,
         hasDeletionConflict: false,
@@ -26,4 +29,9 @@ export function createGameEntry(): GameEntry {
         deletion: null,
         rejections: {},
     };
+}
+
+/** Returns the server version of `entry` if the entry holds nothing else, and otherwise null. */
+export function getSyncedGame(entry: GameEntry): GameWithShots | null {
+    return isEqual(entry, createGameEntry(entry.serverVersion)) ? entry.serverVersion : null;
 }

@@ -1,5 +1,5 @@
 export { moveValueToBackup, removeBackups } from './backups';
-export { createGameEntry, createOwnerCache, createSeasonEntry } from './entries';
+export { createGameEntry, createOwnerCache, createSeasonEntry, getSyncedGame } from './entries';
 export { DEVICE_ID_FORMAT } from './formats';
 export { DEVICE_ID_KEY, getCacheKey, getUserValueKey } from './keys';
 export { gameWithShotsSchema, seasonSchema } from './recordSchemas';

@@ -12,7 +12,7 @@ export interface Rejection {
     fieldNames: string[];
 }
 
-/** The last version that the server sent, with the local changes on top of it. */
+/** The last version that the server sent, and the local changes to it. */
 interface RecordEntry<ServerVersion, Edit> {
     serverVersion: ServerVersion | null;
     edit: Edit | null;
@@ -45,7 +45,10 @@ export interface Cursor {
 
 export interface OwnerCache extends CacheScope {
     seasons: Record<string, SeasonEntry>;
-    games: Record<string, GameEntry>;
+    /** Server versions, by game id. A local edit never modifies this map, so its cost does not depend on the number of games. */
+    syncedGames: Record<string, GameWithShots>;
+    /** The games that have local changes or a deletion conflict. An entry overrides the same id in `syncedGames`. */
+    changedGames: Record<string, GameEntry>;
     cursor: Cursor | null;
 }
 

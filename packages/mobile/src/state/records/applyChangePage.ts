@@ -1,10 +1,12 @@
+import type { GameWithShots } from '@creasebook/shared';
 import { isEqual } from 'es-toolkit';
 
+import { removeGame } from './changedGames';
 import { attachShots, countGameChanges, countSeasonChanges } from './entries';
 import type { ChangePage } from './types';
-import { createGameEntry, createSeasonEntry, type OwnerCache } from '../../storage';
+import { createSeasonEntry, type OwnerCache } from '../../storage';
 
-/** Replaces the server versions with those of `page`. Local changes stay on top. */
+/** Replaces the server versions with those of `page`. Local changes are kept. */
 export function applyChangePage(cache: OwnerCache, page: ChangePage): void {
     for (const season of page.seasons) {
         const entry = (cache.seasons[season.id] ??= createSeasonEntry());
@@ -12,15 +14,14 @@ export function applyChangePage(cache: OwnerCache, page: ChangePage): void {
         entry.isDeletedOnServer = false;
     }
     for (const game of page.games) {
-        const entry = (cache.games[game.id] ??= createGameEntry());
-        entry.serverVersion = attachShots(game, game.shotEvents);
-        entry.isDeletedOnServer = false;
+        applyServerGame(cache, attachShots(game, game.shotEvents));
     }
+    // A tombstone removes nothing from a record that has local changes, and does not cascade: each game has its own.
     for (const { type, id } of page.deletions) {
         if (type === 'season') {
-            applyTombstone(cache.seasons, id, countSeasonChanges);
+            applySeasonTombstone(cache, id);
         } else {
-            applyTombstone(cache.games, id, countGameChanges);
+            applyGameTombstone(cache, id);
         }
     }
 
@@ -30,16 +31,30 @@ export function applyChangePage(cache: OwnerCache, page: ChangePage): void {
     }
 }
 
-/** A tombstone removes nothing from an entry that has local changes, and does not cascade: each game has its own. */
-function applyTombstone<Entry extends { isDeletedOnServer: boolean }>(
-    entries: Record<string, Entry>,
-    id: string,
-    countChanges: (entry: Entry) => number
-): void {
-    const entry = entries[id];
-    if (entry && countChanges(entry) > 0) {
+function applyServerGame(cache: OwnerCache, game: GameWithShots): void {
+    const entry = cache.changedGames[game.id];
+    if (entry) {
+        entry.serverVersion = game;
+        entry.isDeletedOnServer = false;
+    } else {
+        cache.syncedGames[game.id] = game;
+    }
+}
+
+function applySeasonTombstone(cache: OwnerCache, seasonId: string): void {
+    const entry = cache.seasons[seasonId];
+    if (entry && countSeasonChanges(entry) > 0) {
         entry.isDeletedOnServer = true;
     } else {
-        delete entries[id];
+        delete cache.seasons[seasonId];
+    }
+}
+
+function applyGameTombstone(cache: OwnerCache, gameId: string): void {
+    const entry = cache.changedGames[gameId];
+    if (entry && countGameChanges(entry) > 0) {
+        entry.isDeletedOnServer = true;
+    } else {
+        removeGame(cache, gameId);
     }
 }

@@ -1,6 +1,7 @@
 import type { Game, RecordType, Season, ShotEvent } from '@creasebook/shared';
 import { isEqual, without } from 'es-toolkit';
 
+import { removeGame } from './changedGames';
 import { attachShots, countGameChanges, getVisibleSeason } from './entries';
 import { requeueGame, requeueSeason } from './requeue';
 import type { ChangePage, UploadBatch, UploadedDeletion } from './types';
@@ -33,7 +34,7 @@ function applySeasonResult(cache: OwnerCache, season: Season, rejection: Rejecti
 }
 
 function applyGameResult(cache: OwnerCache, game: Game, rejection: Rejection | null): void {
-    const entry = cache.games[game.id];
+    const entry = cache.changedGames[game.id];
     if (!entry || !isEqual(entry.edit, game)) {
         return;
     }
@@ -51,7 +52,7 @@ function applyGameResult(cache: OwnerCache, game: Game, rejection: Rejection | n
 }
 
 function applyShotResult(cache: OwnerCache, shot: ShotEvent, rejection: Rejection | null): void {
-    const entry = cache.games[shot.gameId];
+    const entry = cache.changedGames[shot.gameId];
     if (!entry || !isEqual(entry.shotEdits[shot.id], shot)) {
         return;
     }
@@ -68,33 +69,45 @@ function applyShotResult(cache: OwnerCache, shot: ShotEvent, rejection: Rejectio
 
 /** Any refusal other than `deletion_conflict` means that the server holds no such record for this owner. */
 function applyDeletionResult(cache: OwnerCache, deletion: UploadedDeletion, rejection: Rejection | null): void {
-    if (deletion.type === 'shot') {
+    const hasConflict = rejection?.code === 'deletion_conflict';
+    if (deletion.type === 'season') {
+        applySeasonDeletionResult(cache, deletion.id, hasConflict);
+    } else if (deletion.type === 'game') {
+        applyGameDeletionResult(cache, deletion.id, hasConflict);
+    } else {
         completeShotDeletion(cache, deletion.gameId, deletion.id);
-        return;
     }
-    const entries = deletion.type === 'season' ? cache.seasons : cache.games;
-    const entry = entries[deletion.id];
-    if (!entry || rejection?.code !== 'deletion_conflict') {
-        delete entries[deletion.id];
-        return;
+}
+
+function applySeasonDeletionResult(cache: OwnerCache, seasonId: string, hasConflict: boolean): void {
+    const entry = cache.seasons[seasonId];
+    if (entry && hasConflict) {
+        entry.hasDeletionConflict = true;
+        entry.isDeleted = false;
+    } else {
+        delete cache.seasons[seasonId];
     }
-    entry.hasDeletionConflict = true;
-    if ('deletion' in entry) {
+}
+
+function applyGameDeletionResult(cache: OwnerCache, gameId: string, hasConflict: boolean): void {
+    const entry = cache.changedGames[gameId];
+    if (entry && hasConflict) {
+        entry.hasDeletionConflict = true;
         entry.deletion = null;
     } else {
-        entry.isDeleted = false;
+        removeGame(cache, gameId);
     }
 }
 
 /** The game's new server version can be on a later page, so the shot is also removed from the current one. */
 function completeShotDeletion(cache: OwnerCache, gameId: string, shotId: string): void {
-    const entry = cache.games[gameId];
+    const entry = cache.changedGames[gameId];
     if (!entry) {
         return;
     }
     entry.deletedShotIds = without(entry.deletedShotIds, shotId);
     if (entry.isDeletedOnServer && countGameChanges(entry) === 0) {
-        delete cache.games[gameId];
+        removeGame(cache, gameId);
     } else if (entry.serverVersion) {
         const remainingShots = entry.serverVersion.shotEvents.filter((shot) => shot.id !== shotId);
         entry.serverVersion = attachShots(entry.serverVersion, remainingShots);

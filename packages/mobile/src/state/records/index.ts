@@ -1,4 +1,3 @@
-export { countGameChanges } from './entries';
 export { createGame, deleteGame, endGame, startGame, updateGame } from './gameThunks';
 export { RECORD_LIMITS, RecordLimitError } from './limits';
 export { selectSyncProblems, type SyncProblem } from './problems';

@@ -1,6 +1,7 @@
 import type { Game, Season, ShotEvent } from '@creasebook/shared';
 import { union } from 'es-toolkit';
 
+import { getEditableGameEntry } from './changedGames';
 import { countGameChanges, countSeasonChanges, mergeGameEntry } from './entries';
 import { createGameEntry, createSeasonEntry, type OwnerCache } from '../../storage';
 
@@ -13,13 +14,14 @@ export function editSeason(cache: OwnerCache, season: Season): void {
 }
 
 export function editGame(cache: OwnerCache, game: Game): void {
-    const entry = (cache.games[game.id] ??= createGameEntry());
+    const entry = getEditableGameEntry(cache, game.id) ?? createGameEntry();
     entry.edit = game;
     delete entry.rejections[game.id];
+    cache.changedGames[game.id] = entry;
 }
 
 export function editShot(cache: OwnerCache, shot: ShotEvent): void {
-    const entry = cache.games[shot.gameId];
+    const entry = getEditableGameEntry(cache, shot.gameId);
     if (entry) {
         entry.shotEdits[shot.id] = shot;
         delete entry.rejections[shot.id];
@@ -28,7 +30,7 @@ export function editShot(cache: OwnerCache, shot: ShotEvent): void {
 
 /** A deletion is queued even if the shot has no server version, because an upload that timed out can still arrive. */
 export function queueShotDeletion(cache: OwnerCache, gameId: string, shotId: string): void {
-    const entry = cache.games[gameId];
+    const entry = getEditableGameEntry(cache, gameId);
     if (entry) {
         entry.deletedShotIds = union(entry.deletedShotIds, [shotId]);
         delete entry.shotEdits[shotId];
@@ -38,7 +40,7 @@ export function queueShotDeletion(cache: OwnerCache, gameId: string, shotId: str
 
 /** The entry keeps its edits, which become pending again if the server refuses the deletion. */
 export function queueGameDeletion(cache: OwnerCache, gameId: string): void {
-    const entry = cache.games[gameId];
+    const entry = getEditableGameEntry(cache, gameId);
     if (entry) {
         entry.deletion ??= { shotIds: mergeGameEntry(entry)?.shotEvents.map((shot) => shot.id) ?? [] };
         entry.hasDeletionConflict = false;
@@ -69,7 +71,7 @@ export function discardRejectedSeasonEdit(cache: OwnerCache, seasonId: string): 
 
 /** Restores the server version of each rejected record, and deletes a record that has none. Other changes stay pending. */
 export function discardRejectedGameEdits(cache: OwnerCache, gameId: string): void {
-    const entry = cache.games[gameId];
+    const entry = cache.changedGames[gameId];
     if (!entry) {
         return;
     }
@@ -89,6 +91,7 @@ export function discardRejectedGameEdits(cache: OwnerCache, gameId: string): voi
 
 export function removeSyncedEntries(cache: OwnerCache): void {
     cache.seasons = Object.fromEntries(Object.entries(cache.seasons).filter(([, entry]) => countSeasonChanges(entry) > 0));
-    cache.games = Object.fromEntries(Object.entries(cache.games).filter(([, entry]) => countGameChanges(entry) > 0));
+    cache.changedGames = Object.fromEntries(Object.entries(cache.changedGames).filter(([, entry]) => countGameChanges(entry) > 0));
+    cache.syncedGames = {};
     cache.cursor = null;
 }

@@ -63,7 +63,7 @@ export const selectSyncProblems = createSelector(
     (cache): SyncProblem[] =>
         compact([
             ...Object.values(cache?.seasons ?? {}).map(getSeasonProblem),
-            ...Object.values(cache?.games ?? {}).map((entry) => getGameProblem(entry)),
+            ...Object.values(cache?.changedGames ?? {}).map((entry) => getGameProblem(entry)),
         ]),
     { memoizeOptions: { resultEqualityCheck: shallowEqual } }
 );

@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit';
 
 import { detachShots, mergeGameEntry } from './entries';
-import type { GameEntry, OwnerCache, SeasonEntry } from '../../storage';
+import { createGameEntry, type GameEntry, type OwnerCache, type SeasonEntry } from '../../storage';
 
 // These functions turn server versions back into local changes, for a server that no longer has them. Timestamps are kept,
 // so a later version on the server or on another phone still wins.
@@ -22,7 +22,11 @@ export function requeueGame(entry: GameEntry): void {
 
 export function requeueCache(cache: OwnerCache): void {
     Object.values(cache.seasons).forEach(requeueSeason);
-    Object.values(cache.games).forEach(requeueGame);
+    for (const game of Object.values(cache.syncedGames)) {
+        cache.changedGames[game.id] ??= createGameEntry(game);
+    }
+    cache.syncedGames = {};
+    Object.values(cache.changedGames).forEach(requeueGame);
     if (cache.cursor) {
         cache.cursor.revision = 0;
     }

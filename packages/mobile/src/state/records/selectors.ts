@@ -1,6 +1,6 @@
 import { type GameWithShots, type Season, sortGames, sortSeasons } from '@creasebook/shared';
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { compact, memoize, sumBy } from 'es-toolkit';
+import { compact, mapValues, memoize, sumBy } from 'es-toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { countGameChanges, countSeasonChanges, getVisibleGame, getVisibleSeason } from './entries';
@@ -14,9 +14,14 @@ const listSeasons = weakMapMemoize((entries: OwnerCache['seasons']): Season[] =>
     sortSeasons(compact(Object.values(entries).map(getVisibleSeason))).reverse()
 );
 
-const listGames = weakMapMemoize((entries: OwnerCache['games']): GameWithShots[] =>
-    sortGames(compact(Object.values(entries).map((entry) => getVisibleGame(entry))))
-);
+const mergeGames = weakMapMemoize((syncedGames: OwnerCache['syncedGames'], changedGames: OwnerCache['changedGames']): GameWithShots[] => {
+    const gamesById = { ...syncedGames, ...mapValues(changedGames, (entry) => getVisibleGame(entry)) };
+    return sortGames(compact(Object.values(gamesById)));
+});
+
+function listGames(cache: OwnerCache | undefined): GameWithShots[] {
+    return mergeGames(cache?.syncedGames ?? NO_ENTRIES, cache?.changedGames ?? NO_ENTRIES);
+}
 
 /** One filter per cache, which returns its previous array while only unfinished games change, so statistics are not recalculated. */
 const getFinalGameFilter = memoize((_cacheKey: string | undefined) =>
@@ -24,13 +29,18 @@ const getFinalGameFilter = memoize((_cacheKey: string | undefined) =>
 );
 
 function listFinalGames(cache: OwnerCache | undefined): GameWithShots[] {
-    return getFinalGameFilter(cache && getCacheKey(cache))(listGames(cache?.games ?? NO_ENTRIES));
+    return getFinalGameFilter(cache && getCacheKey(cache))(listGames(cache));
 }
 
 const countChanges = weakMapMemoize(
     (cache: OwnerCache): number =>
-        sumBy(Object.values(cache.seasons), countSeasonChanges) + sumBy(Object.values(cache.games), countGameChanges)
+        sumBy(Object.values(cache.seasons), countSeasonChanges) + sumBy(Object.values(cache.changedGames), countGameChanges)
 );
+
+/** An `id` that comes from a link can be the name of an inherited property, such as `constructor`. */
+function getOwnProperty<Value>(valuesById: Record<string, Value> | undefined, id: string): Value | undefined {
+    return valuesById && Object.hasOwn(valuesById, id) ? valuesById[id] : undefined;
+}
 
 export function selectDeviceId(state: RootState): string | null {
     return state.records.deviceId;
@@ -56,7 +66,7 @@ export function selectSeason(state: RootState, ownerId: string, seasonId: string
 
 /** Oldest first. A game keeps its reference until it changes. */
 export function selectGames(state: RootState, ownerId: string): GameWithShots[] {
-    return listGames(selectCurrentUserCache(state, ownerId)?.games ?? NO_ENTRIES);
+    return listGames(selectCurrentUserCache(state, ownerId));
 }
 
 export function selectFinalGames(state: RootState, ownerId: string): GameWithShots[] {
@@ -64,10 +74,9 @@ export function selectFinalGames(state: RootState, ownerId: string): GameWithSho
 }
 
 export function selectGame(state: RootState, ownerId: string, gameId: string): GameWithShots | undefined {
-    const entries = selectCurrentUserCache(state, ownerId)?.games ?? {};
-    // `gameId` can come from a link, so it can be the name of an inherited property.
-    const entry = Object.hasOwn(entries, gameId) ? entries[gameId] : undefined;
-    return entry && getVisibleGame(entry);
+    const cache = selectCurrentUserCache(state, ownerId);
+    const entry = getOwnProperty(cache?.changedGames, gameId);
+    return entry ? getVisibleGame(entry) : getOwnProperty(cache?.syncedGames, gameId);
 }
 
 export function selectOwnerIdOfGame(state: RootState, gameId: string): string | undefined {
@@ -76,7 +85,7 @@ export function selectOwnerIdOfGame(state: RootState, gameId: string): string | 
 
 /** `selectGames` for any profile, active or not. */
 export function selectProfileGames(state: RootState, userId: string, ownerId: string): GameWithShots[] {
-    return listGames(selectCache(state, { userId, ownerId })?.games ?? NO_ENTRIES);
+    return listGames(selectCache(state, { userId, ownerId }));
 }
 
 export function selectProfileFinalGames(state: RootState, userId: string, ownerId: string): GameWithShots[] {

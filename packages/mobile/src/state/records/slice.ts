@@ -3,6 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { applyChangePage } from './applyChangePage';
 import { applyUploadResult } from './applyUploadResult';
+import { pruneChangedGames } from './changedGames';
 import {
     discardRejectedGameEdits,
     discardRejectedSeasonEdit,
@@ -78,7 +79,7 @@ const recordsSlice = createSlice({
         problemCleared(state, { payload }: LocalChange<{ recordId: string }>) {
             const cache = getOwnCache(state, payload);
             const seasonEntry = cache.seasons[payload.recordId];
-            const gameEntry = cache.games[payload.recordId];
+            const gameEntry = cache.changedGames[payload.recordId];
             if (seasonEntry) {
                 seasonEntry.rejection = null;
                 seasonEntry.hasDeletionConflict = false;
@@ -92,6 +93,7 @@ const recordsSlice = createSlice({
             const cache = getOrCreateCache(state, payload);
             applyUploadResult(cache, payload.batch, payload.page.rejections);
             applyChangePage(cache, payload.page);
+            pruneChangedGames(cache);
         },
         /** The server's database was restored from a backup. An owner uploads everything again; a viewer starts empty. */
         cursorInvalidated(state, { payload }: PayloadAction<CacheScope>) {

@@ -2,7 +2,7 @@ import { LIMITS } from '@creasebook/shared';
 import { sumBy } from 'es-toolkit';
 
 import type { GameEntry, OwnerCache, SeasonEntry } from '../../storage';
-import { countGameChanges, type UploadBatch } from '../records';
+import type { UploadBatch } from '../records';
 
 /** About 100 KB, which a weak signal can upload within the request timeout. One large game can exceed it. */
 const TARGET_BATCH_SIZE = 300;
@@ -30,10 +30,7 @@ export function createUploadBatch(cache: OwnerCache | undefined): UploadBatch {
         }
     }
 
-    for (const [gameId, entry] of Object.entries(cache.games)) {
-        if (countGameChanges(entry) === 0) {
-            continue;
-        }
+    for (const [gameId, entry] of Object.entries(cache.changedGames)) {
         const changes = collectGameChanges(cache, gameId, entry);
         if (getBatchSize(batch) > 0 && getBatchSize(batch) + getBatchSize(changes) > TARGET_BATCH_SIZE) {
             return batch;

@@ -4,6 +4,7 @@ import {
     deleteSeason,
     RecordLimitError,
     recordShot,
+    selectCurrentUserCache,
     selectDeviceId,
     selectFinalGames,
     selectOwnerIdOfGame,
@@ -86,6 +87,24 @@ describe('recording a shot', () => {
         expect(setItem.mock.calls.map(([key]) => key)).toEqual([`records/${phone.userId}/${phone.userId}/game/${gameId}`]);
     });
 
+    it('does not copy the synced games', async () => {
+        const { phone, gameId } = await startPhoneWithGame();
+        const { syncedGames } = phone.select(selectCurrentUserCache)!;
+
+        addSaves(phone, gameId, 1);
+
+        expect(phone.select(selectCurrentUserCache)?.syncedGames).toBe(syncedGames);
+    });
+
+    it('leaves no changed game once it is uploaded', async () => {
+        const { phone, gameId } = await startPhoneWithGame();
+        addSaves(phone, gameId, 1);
+
+        await phone.sync();
+
+        expect(phone.select(selectCurrentUserCache)?.changedGames).toEqual({});
+    });
+
     it('keeps the reference of the final games', async () => {
         const { phone, seasonId, gameId } = await startPhoneWithGame();
         finishGame(phone, addGame(phone, seasonId));
@@ -131,6 +150,16 @@ describe('count limits', () => {
 
         expect(() => addSeason(phone)).toThrow(RecordLimitError);
     });
+});
+
+it('loads only the games with local changes as changed games', async () => {
+    const { phone, seasonId } = await startPhoneWithGame();
+    phone.goOffline();
+    const pendingGameId = addGame(phone, seasonId);
+
+    await phone.restart();
+
+    expect(Object.keys(phone.select(selectCurrentUserCache)!.changedGames)).toEqual([pendingGameId]);
 });
 
 it('clears the net zone when a goal becomes a save', async () => {
