@@ -101,8 +101,8 @@ export const DEVICE_STEPS = {
         holds.push(phone.network.holdNextResponse(SYNC_ROUTE));
         return phone.sync();
     },
-    timeOut: ({ holds }) => holds.forEach((hold) => hold.triggerTimeout()),
-    deliverDelayed: ({ holds, applyToOne }) =>
+    triggerTimeouts: ({ holds }) => holds.forEach((hold) => hold.triggerTimeout()),
+    releaseHold: ({ holds, applyToOne }) =>
         applyToOne(holds, (hold) => {
             holds.splice(holds.indexOf(hold), 1);
             void hold.release();

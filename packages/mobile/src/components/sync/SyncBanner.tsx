@@ -14,7 +14,7 @@ const OFFLINE_MESSAGES = {
 };
 const WRITE_FAILURE_MESSAGE = 'Can’t save on this device. Free up some storage and keep the app open.';
 
-/** The offline strip. A storage failure replaces it, because the changes are then not saved. It never takes a touch. */
+/** The offline banner. A storage failure replaces it, because the changes are then not saved. It ignores touches. */
 export const SyncBanner = memo(function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
     const { colors } = useAppTheme();
     const role = useAppSelector((state) => selectCurrentUser(state)?.role);

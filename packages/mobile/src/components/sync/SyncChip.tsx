@@ -17,7 +17,7 @@ function selectChipContent(state: RootState): { label: string; icon: IconName } 
     const pendingCount = userId === null ? 0 : selectPendingCount(state, userId);
     const pendingLabel = pendingCount > 0 ? `${formatNumber(pendingCount)} to sync` : undefined;
 
-    // A request on a dead connection lasts until its timeout, so retries while offline do not read as progress.
+    // A request to an unreachable server can last until its timeout, so an offline retry is not labelled "Syncing".
     if (selectIsOffline(state)) {
         return { label: pendingLabel ?? 'Offline', icon: selectIsSyncing(state) ? 'cloud-sync-outline' : 'cloud-off-outline' };
     }

@@ -19,7 +19,7 @@ export function signOut({ allowPendingChanges = false } = {}): AppThunk<Promise<
             return 'changesPending';
         }
 
-        // Without a recovery email, the device credential is the only way back into the account, so it is kept.
+        // Without a recovery email, the device credential cannot be replaced, so it is kept.
         if (selectSignedInUser(getState(), userId)?.email === null) {
             dispatch(signedOut({ userId, reason: 'requested' }));
         } else {

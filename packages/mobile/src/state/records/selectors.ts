@@ -14,10 +14,12 @@ const listSeasons = weakMapMemoize((entries: OwnerCache['seasons']): Season[] =>
     sortSeasons(compact(Object.values(entries).map(getVisibleSeason))).reverse()
 );
 
-const mergeGames = weakMapMemoize((syncedGames: OwnerCache['syncedGames'], changedGames: OwnerCache['changedGames']): GameWithShots[] => {
-    const gamesById = { ...syncedGames, ...mapValues(changedGames, (entry) => getVisibleGame(entry)) };
-    return sortGames(compact(Object.values(gamesById)));
-});
+const mergeGames = weakMapMemoize(
+    (syncedGames: OwnerCache['syncedGames'], changedGames: OwnerCache['changedGames']): GameWithShots[] => {
+        const gamesById = { ...syncedGames, ...mapValues(changedGames, (entry) => getVisibleGame(entry)) };
+        return sortGames(compact(Object.values(gamesById)));
+    }
+);
 
 function listGames(cache: OwnerCache | undefined): GameWithShots[] {
     return mergeGames(cache?.syncedGames ?? NO_ENTRIES, cache?.changedGames ?? NO_ENTRIES);

@@ -14,7 +14,7 @@ export function addSessionListeners(startListening: AppStartListening): void {
         effect: (_action, { extra, getState }) => extra.crashReporter.setUserId(selectCurrentUserId(getState())),
     });
 
-    // A refused secret is kept: it is the only way back in if the refusal came from a temporary server fault.
+    // A refused secret is kept: the refusal can be a temporary server fault, and the account may have no other credential.
     startListening({
         actionCreator: signedOut,
         effect: async ({ payload: { userId, reason } }, { extra, getState }) => {

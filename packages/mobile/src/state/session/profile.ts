@@ -34,7 +34,7 @@ function requestProfile(userId: string): AppThunk<Promise<void>> {
     };
 }
 
-/** Uploads pending edits and downloads the profile. Requests are sequential, so an older edit cannot overtake a newer one. */
+/** Uploads pending edits and downloads the profile. Requests are sequential, so an older edit cannot overwrite a newer one. */
 export function refreshProfile(userId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const sessionId = selectSessionId(getState(), userId);

@@ -1,7 +1,7 @@
-import { SessionEndedError } from '../../services/api';
+import { ApiError, SessionEndedError } from '../../services/api';
 import type { AppThunk } from '../types';
 import { requestApi } from './requests';
-import { signedOut, signOutStarted } from './slice';
+import { signedOut, signOutRefused, signOutStarted } from './slice';
 
 const URLS_BY_REASON = { requested: '/auth/session', deleted: '/me' };
 
@@ -13,6 +13,9 @@ export function deleteServerCredential(userId: string, reason: keyof typeof URLS
             await dispatch(requestApi(userId, { method: 'DELETE', url: URLS_BY_REASON[reason] }));
             dispatch(signedOut({ userId, reason }));
         } catch (error) {
+            if (error instanceof ApiError) {
+                dispatch(signOutRefused({ userId }));
+            }
             // A concurrent request can find the credential gone first. Its renewal then signs the user out with `reason`.
             if (!(error instanceof SessionEndedError)) {
                 throw error;

@@ -44,6 +44,9 @@ const sessionSlice = createSlice({
                 profile.pendingSignOutReason = action.payload.reason;
             }
         },
+        signOutRefused(state, action: PayloadAction<{ userId: string }>) {
+            delete state.profilesByUserId[action.payload.userId]?.pendingSignOutReason;
+        },
         signedOut(state, action: PayloadAction<{ userId: string; reason: SignOutReason }>) {
             const { userId, reason } = action.payload;
             const profile = state.profilesByUserId[userId];
@@ -59,7 +62,7 @@ const sessionSlice = createSlice({
             }
             state.lastSignOutByUserId = { [userId]: { reason, isRecoverable: hasEmail && reason !== 'deleted' } };
         },
-        /** The keychain outlives a reinstall on iOS, so it can hold accounts that have no stored profile. */
+        /** The keychain persists across a reinstall on iOS, so it can hold accounts that have no stored profile. */
         profilesDiscovered(state, action: PayloadAction<{ users: User[] }>) {
             for (const user of action.payload.users) {
                 state.profilesByUserId[user.id] ??= { user, pendingEdits: {}, sessionId: null, isCurrent: false };
@@ -104,6 +107,7 @@ export const {
     profileSwitched,
     signedIn,
     signedOut,
+    signOutRefused,
     signOutsLoaded,
     signOutStarted,
 } = sessionSlice.actions;

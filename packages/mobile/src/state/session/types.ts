@@ -18,7 +18,7 @@ export interface Profile {
     /** The last version received from the server. */
     user: User;
     pendingEdits: ProfileEdits;
-    /** Identifies one sign-in, so that a response that outlives it is ignored. Null while signed out. */
+    /** Identifies one sign-in, so that a response that arrives after its end is ignored. Null while signed out. */
     sessionId: string | null;
     /** True for the one profile that the screens show. */
     isCurrent: boolean;

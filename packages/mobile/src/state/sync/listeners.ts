@@ -56,7 +56,7 @@ export function addSyncListeners(startListening: AppStartListening): void {
         effect: async ({ payload: { userId, ownerId, retryAfterMs } }, { delay, dispatch, getState }) => {
             const scope = { userId, ownerId };
             const status = selectSyncStatus(getState(), scope);
-            // A sync that was requested while the failed request hung, such as on reconnection, gets the shortest delay.
+            // A sync that was requested while the failed request was in flight, such as on reconnection, gets the shortest delay.
             const failureCount = !status || status.isRerunRequested ? 1 : status.failureCount;
             await delay(clamp(retryAfterMs ?? 0, calculateBackoffMs(failureCount), MAX_RETRY_AFTER_MS));
             // A different status means that another attempt has started since, or that the cache is no longer synced.

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { RECOVERY_EMAIL, seedFinalGame, stubRecovery } from '../../../../test/accountFixtures';
 import { enterText, pressButton, renderApp } from '../../../../test/renderApp';
@@ -45,6 +46,18 @@ describe('recovery', () => {
 
         expect(app.getPathname()).toBe('/home');
     });
+
+    if (Platform.OS === 'android') {
+        it('continues to Home for the back button once the profile is restored', async () => {
+            const addListener = jest.spyOn(BackHandler, 'addEventListener');
+            await submitEmailAndCode();
+            const [, latestListener] = addListener.mock.lastCall!;
+
+            await act(async () => latestListener());
+
+            expect(app.getPathname()).toBe('/home');
+        });
+    }
 
     it('shows progress during the first download', async () => {
         phone.network.holdNextResponse('POST /sync');

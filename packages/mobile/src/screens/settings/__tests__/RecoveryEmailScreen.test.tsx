@@ -26,9 +26,14 @@ async function submitReplacement(verifyResponse) {
 }
 
 describe('the warning about a missing recovery email', () => {
-    it('is in Settings, and on Home once there is a final game', async () => {
+    it('is in Settings', async () => {
         await renderSettings();
+
         expect(screen.getByText(WARNING)).toBeVisible();
+    });
+
+    it('is on Home once there is a final game', async () => {
+        await renderSettings();
 
         await pressButton('Back');
 

@@ -58,7 +58,7 @@ describe('signing out', () => {
         expect(getPathname()).toBe('/home');
     });
 
-    it('leads the next sign-in with recovery when the account has an email', async () => {
+    it('opens recovery at the next sign-in when the account has an email', async () => {
         const { getPathname } = await renderSettings({ email: RECOVERY_EMAIL });
         await pressButton('Sign out');
         await pressButton('Sign out now');
@@ -68,7 +68,7 @@ describe('signing out', () => {
         expect(getPathname()).toBe('/recover');
     });
 
-    it('offers to add an email first when the phone is the only way back in', async () => {
+    it('offers to add an email first when the account has none', async () => {
         const { getPathname } = await renderSettings();
         await pressButton('Sign out');
         expect(screen.getByText(/only way back in/)).toBeOnTheScreen();

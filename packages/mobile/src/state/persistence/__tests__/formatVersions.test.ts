@@ -34,7 +34,7 @@ async function restartWithStoredGame(gameJson: string) {
 }
 
 describe('storage written in format 1', () => {
-    it('opens whole, with no net zones', async () => {
+    it('loads every record, with null net zones', async () => {
         const { phone } = await restartWithStoredGame(VERSION_1_GAME);
 
         expect(phone.seasons).toMatchObject([{ name: '2026–27' }]);

@@ -95,7 +95,7 @@ describe('the first read', () => {
         return { phone, storedValues: new Map(phone.keyValueStorage.values) };
     }
 
-    it('is not overtaken by a write when it is slow', async () => {
+    it('blocks every write while it is pending', async () => {
         const { phone, storedValues } = await createProcessWithStoredShot();
         jest.spyOn(phone.keyValueStorage, 'multiGet').mockReturnValue(new Promise(() => {}));
 

@@ -156,10 +156,15 @@ describe('a cache but no credential', () => {
         return { user, store: await startStore(phone) };
     }
 
-    it('signs out and leads with recovery', async () => {
+    it('signs the profile out', async () => {
         const { store } = await restoreBackupWithPendingGame();
 
         expect(selectSessionStatus(store.getState())).toBe('signedOut');
+    });
+
+    it('starts the next sign-in with recovery', async () => {
+        const { store } = await restoreBackupWithPendingGame();
+
         await expect(store.dispatch(signIn())).resolves.toBe('recoverAccount');
     });
 

@@ -35,7 +35,7 @@ describe('an invalid record', () => {
         return { phone, gameId };
     }
 
-    it('does not hold back the valid records behind it', async () => {
+    it('does not block the valid records queued after it', async () => {
         const { phone } = await syncInvalidGame();
 
         expect(phone.serverGames).toMatchObject([{ opponent: 'Storm', shots: 3 }]);
@@ -66,7 +66,7 @@ describe('an invalid record', () => {
         expect(phone).toMatchObject({ serverGames: [{ shots: 3 }, { opponent: 'Hawks', shots: 2 }], problems: [] });
     });
 
-    it('holds back the games of a new season until the season is fixed', async () => {
+    it('blocks the games of a new season until the season is fixed', async () => {
         const phone = await startPhone();
         const seasonId = addSeason(phone, INVALID_NAME);
         addSaves(phone, addGame(phone, seasonId), 2);

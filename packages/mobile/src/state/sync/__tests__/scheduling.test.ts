@@ -112,7 +112,7 @@ describe('retries', () => {
         expect(phone.serverGames).toMatchObject([{ shots: 1 }]);
     });
 
-    it('skip the long delay when the connection returned while a request hung', async () => {
+    it('skip the long delay when the connection returned while a request was in flight', async () => {
         const { phone } = await startPhoneWithPendingShot();
         phone.foreground.setValue(false);
         phone.goOffline();
@@ -175,7 +175,7 @@ describe('crash reports', () => {
         expect(messages).toEqual(['POST /sync failed with status 503 and code service_unavailable']);
     });
 
-    it('leave out being offline', async () => {
+    it('omit offline errors', async () => {
         const { phone } = await startPhoneWithPendingShot();
         phone.goOffline();
 

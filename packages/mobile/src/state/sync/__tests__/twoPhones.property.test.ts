@@ -29,7 +29,7 @@ const stepArbitrary = fc.record({
     ),
     clockOffsetMs: fc.constantFrom(0, 0, 1, -60_000, 60_000, ONE_YEAR_MS, -ONE_YEAR_MS),
     deviceStep: fc.option(
-        fc.constantFrom('sync', 'sync', 'delayResponse', 'deliverDelayed', 'deliverDelayed', ...listNames(DEVICE_STEPS))
+        fc.constantFrom('sync', 'sync', 'delayResponse', 'releaseHold', 'releaseHold', ...listNames(DEVICE_STEPS))
     ),
     choice: fc.oneof(fc.constant(0), fc.nat(59)),
 });
@@ -83,7 +83,7 @@ async function runStep({ log, holds }: Simulation, phone: HeadlessPhone, step: G
     }
 }
 
-/** Chooses as a user who wants to keep every game would. */
+/** Resolves the problem with the choice that keeps every game. */
 function resolveProblem(phone: HeadlessPhone, log: SimulationLog, { cause, recordType, record }: SyncProblem) {
     if (cause === 'deletionConflict') {
         phone.dispatch(clearProblem(record.id));
@@ -128,7 +128,7 @@ function expectConvergence({ phones }: Simulation) {
     }
 }
 
-function expectNoLossOrReturn({ phones: [phone], log }: Simulation) {
+function expectNoLostOrRestoredRecords({ phones: [phone], log }: Simulation) {
     const shots = phone.serverGames.flatMap((game) => game.shotEvents);
     const shotCounts = countBy(shots, getShotMarker);
     const keepCounts = countBy(log.keptShotMarkers, (marker) => marker);
@@ -138,8 +138,8 @@ function expectNoLossOrReturn({ phones: [phone], log }: Simulation) {
         lostShots: [...log.storedShotMarkers].filter((marker) => !shotCounts[marker] && !log.userDeletedShotMarkers.has(marker)),
         lostShotEdits: shots.filter((shot) => shot.updatedAt < log.latestStoredUpdateByShotId.get(shot.id)!),
         duplicatedShots: shots.map(getShotMarker).filter((marker) => shotCounts[marker] > 1 + (keepCounts[marker] ?? 0)),
-        returnedIds: recordIds.filter((id) => log.storedDeletionIds.has(id) && !log.refusedDeletionIds.has(id)),
-    }).toEqual({ lostShots: [], lostShotEdits: [], duplicatedShots: [], returnedIds: [] });
+        restoredIds: recordIds.filter((id) => log.storedDeletionIds.has(id) && !log.refusedDeletionIds.has(id)),
+    }).toEqual({ lostShots: [], lostShotEdits: [], duplicatedShots: [], restoredIds: [] });
 }
 
 it(
@@ -156,7 +156,7 @@ it(
             await settleSimulation(simulation);
 
             expectConvergence(simulation);
-            expectNoLossOrReturn(simulation);
+            expectNoLostOrRestoredRecords(simulation);
         });
 
         await fc.assert(property, { seed: SEED, numRuns: SEQUENCE_COUNT, unbiased: true, includeErrorInReport: true });
