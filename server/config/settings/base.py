@@ -26,6 +26,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "creasebook.common.middleware.NoStoreMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -50,6 +51,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "timeout": 3,
     "reconnect_timeout": 3,
 }
+# On a long career, JIT compilation of the badge query takes far longer than its execution.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
 
 # HTTP API
 
@@ -115,7 +118,7 @@ if REDIS_URL:
     # Unlike the core layer, the pub/sub layer restores its subscriptions after Redis restarts.
     CHANNEL_LAYERS["default"] = {"BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer", "CONFIG": {"hosts": [REDIS_URL]}}
 
-CELERY_BROKER_URL = REDIS_URL or "memory://"
+CELERY_BROKER_URL = REDIS_URL or "memory://localhost"
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_timeout": 2, "socket_connect_timeout": 2, "max_retries": 0}
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True

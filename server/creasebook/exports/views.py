@@ -37,5 +37,5 @@ class ExportFileView(APIView):
 
     @extend_schema(responses={(status.HTTP_200_OK, ZIP_CONTENT_TYPE): OpenApiTypes.BINARY})
     def get(self, request: Request, pk: UUID) -> HttpResponse:
-        headers = {"Content-Disposition": 'attachment; filename="creasebook-export.zip"', "Cache-Control": "private, no-store"}
+        headers = {"Content-Disposition": 'attachment; filename="creasebook-export.zip"'}
         return HttpResponse(read_export_file(get_request_user(request), pk), content_type=ZIP_CONTENT_TYPE, headers=headers)

@@ -1,10 +1,11 @@
-from collections import defaultdict
-from collections.abc import Collection, Iterable, Mapping
+from collections.abc import Collection, Generator
 from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg, BoolOr
-from django.db.models import F, Q, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, OuterRef, Q, QuerySet
+from django.db.models.functions import JSONObject
 from django.shortcuts import get_object_or_404
 
 from creasebook.accounts.models import User
@@ -17,6 +18,8 @@ from creasebook.sharing.selectors import require_read_access
 SEASON_ORDER = ("start_date", "id")
 GAME_ORDER = ("start_at", "id")
 SHOT_ORDER = ("period", "created_at", "id")
+
+FINAL_GAME_CHUNK_SIZE = 50
 
 
 def get_readable_record(*, user: User, model: type[Record], record_id: UUID) -> Record:
@@ -56,22 +59,18 @@ def list_deleted_ids(owner_id: UUID, record_type: RecordType, record_ids: Collec
     return list(tombstones.order_by("revision").values_list("record_id", flat=True))
 
 
-def list_final_games(owner_id: UUID) -> list[FinalGame]:
-    """Return the input of the badge rules in playing order, in two queries."""
-    periods = (
-        ShotEvent.objects.filter(owner_id=owner_id)
-        .values_list("game_id", "period")
-        .annotate(is_goal_by_shot=ArrayAgg(Q(outcome=Outcome.GOAL), order_by=SHOT_ORDER), has_unlocated_shot=BoolOr(Q(x=None)))
-        .order_by("game_id", "period")
+def iterate_final_games(owner_id: UUID) -> Generator[FinalGame, None, None]:
+    """Yield the input of the badge rules in playing order. Inside a transaction, PostgreSQL reads only the consumed chunks."""
+    period_shots = JSONObject(
+        is_goal_by_shot=ArrayAgg(Q(outcome=Outcome.GOAL), order_by=SHOT_ORDER), has_unlocated_shot=BoolOr(Q(x=None))
     )
-    periods_by_game_id: dict[UUID, list[PeriodShots]] = defaultdict(list)
-    for game_id, _, is_goal_by_shot, has_unlocated_shot in periods:
-        periods_by_game_id[game_id].append(PeriodShots(is_goal_by_shot, has_unlocated_shot))
-
-    games: Iterable[Mapping[str, Any]] = (
+    periods = ShotEvent.objects.filter(game=OuterRef("id")).values("period").annotate(shots=period_shots).order_by("period")
+    games: QuerySet[Game, Any] = (
         Game.objects.filter(owner_id=owner_id, status=GameStatus.FINAL)
         .order_by(*GAME_ORDER)
         .values("id", "start_at", "saves", "goals_against", "minutes_played")
-        .annotate(regulation_minutes=F("period_length_min") * F("period_count"))
+        .annotate(regulation_minutes=F("period_length_min") * F("period_count"), periods=ArraySubquery(periods.values("shots")))
     )
-    return [FinalGame(**game, periods=periods_by_game_id[game["id"]]) for game in games]
+    for game in games.iterator(FINAL_GAME_CHUNK_SIZE):
+        game["periods"] = [PeriodShots(**period) for period in game["periods"]]
+        yield FinalGame(**game)

@@ -1,6 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
+from creasebook.achievements.badges import FinalGame, PeriodShots, calculate_badges
 from creasebook.games.tests.payloads import (
+    BASE_TIME,
     FINAL_FIELDS,
     build_deletion,
     build_final_game,
@@ -133,3 +137,13 @@ def count_queries_to_end_a_shutout(client, career_game_count):
 
 def test_ending_a_game_takes_the_same_queries_in_a_5_game_and_a_500_game_career(goaltender_client, stranger_client):
     assert count_queries_to_end_a_shutout(goaltender_client, 500) == count_queries_to_end_a_shutout(stranger_client, 5)
+
+
+def test_calculation_stops_at_the_game_that_earns_the_last_badge():
+    periods = [PeriodShots(is_goal_by_shot=[False] * 10, has_unlocated_shot=False)]
+    shutout = FinalGame(uuid4(), BASE_TIME, saves=10, goals_against=0, minutes_played=45, regulation_minutes=45, periods=periods)
+    games = iter([shutout] * 130)
+
+    badges = calculate_badges(games)
+
+    assert (len(badges), len(list(games))) == (13, 30)

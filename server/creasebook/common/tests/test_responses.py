@@ -65,6 +65,11 @@ def test_body_over_one_megabyte_is_a_json_413(goaltender_client):
     assert get_error(response) == (413, "body_too_large")
 
 
+@pytest.mark.parametrize("path", ["/me", "/changes", "/unknown"])
+def test_response_forbids_caching(goaltender_client, path):
+    assert goaltender_client.get(path).headers["Cache-Control"] == "no-store"
+
+
 def test_response_is_compressed_on_request(goaltender, goaltender_client):
     DeviceCredentialFactory.create_batch(19, user=goaltender)
 

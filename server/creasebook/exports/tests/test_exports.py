@@ -44,7 +44,7 @@ def test_file_is_a_zip_of_three_csv_files(goaltender_client, export_id):
 
 
 def test_file_is_not_cached(goaltender_client, export_id):
-    assert goaltender_client.get(f"/exports/{export_id}/file")["Cache-Control"] == "private, no-store"
+    assert goaltender_client.get(f"/exports/{export_id}/file")["Cache-Control"] == "no-store"
 
 
 def test_pending_export_has_no_file(goaltender_client, pending_export_id):

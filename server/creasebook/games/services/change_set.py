@@ -1,4 +1,5 @@
 from collections.abc import Callable, Iterable
+from contextlib import closing
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from creasebook.achievements.services import recalculate_achievements
 from creasebook.games.choices import RecordType
 from creasebook.games.models import Game, Tombstone
 from creasebook.games.rejections import FieldErrors, Rejection, RejectionCode
-from creasebook.games.selectors import list_final_games
+from creasebook.games.selectors import iterate_final_games
 from creasebook.sharing.services import notify_owner_data_changed
 
 
@@ -66,7 +67,8 @@ def _run_transaction(owner_id: UUID, apply_changes: Callable[[ChangeSet], None])
     changes = ChangeSet(owner)
     apply_changes(changes)
     if changes.has_final_game_changes:
-        recalculate_achievements(owner, list_final_games(owner.id))
+        with closing(iterate_final_games(owner.id)) as final_games:
+            recalculate_achievements(owner, final_games)
     if owner.revision != initial_revision:
         owner.save(update_fields=["revision"])
         notify_owner_data_changed(owner.id)
