@@ -24,6 +24,7 @@ def recalculate_achievements(owner: User, final_games: Iterable[FinalGame]) -> N
         update_fields=["game_id", "earned_at", "value"],
     )
 
-    withdraw_badge_alerts(owner=owner, badge_keys=removed_keys)
     new_game_ids = {key: badge.game.id for key, badge in badges.items() if key not in previous_keys}
+    # This order locks share links before alerts, as a viewer's account deletion does. The reverse order can deadlock.
     create_badge_alerts(owner=owner, game_ids_by_badge_key=new_game_ids)
+    withdraw_badge_alerts(owner=owner, badge_keys=removed_keys)

@@ -43,7 +43,7 @@ def redeem_invite(*, viewer: User, code: str, client_ip: str) -> ShareLink:
     limits = [RateLimit("failed_redemptions_per_account", str(viewer.id)), RateLimit("failed_redemptions_per_ip", client_ip)]
     with limit_failures(limits, InviteCodeNotFoundError, InviteCodeInvalidError):
         lock_user(viewer.id)
-        link = ShareLink.objects.select_for_update().filter(code=code).first()
+        link = ShareLink.objects.select_related("owner").select_for_update(of=["self"]).filter(code=code).first()
         if link is None:
             raise InviteCodeNotFoundError
         is_repeated_request = link.status == ShareLinkStatus.ACTIVE and link.viewer_id == viewer.id
@@ -69,7 +69,8 @@ def revoke_link(*, user: User, link_id: UUID) -> None:
 def delete_share_links(user: User) -> None:
     """Delete the links of `user` in either role, and notify the other party of each active one."""
     links = ShareLink.objects.filter(Q(owner=user) | Q(viewer=user))
-    for link in links.select_for_update():
+    # Ordered by id, so that two linked accounts that are deleted in parallel cannot deadlock.
+    for link in links.order_by("id").select_for_update():
         if link.status == ShareLinkStatus.ACTIVE:
             _notify_link_changed(link)
     links.delete()

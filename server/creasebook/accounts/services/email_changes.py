@@ -12,9 +12,12 @@ def request_email_change(*, user: User, email: str, client_ip: str) -> None:
     """Mail a code to `email`, and a second code to the address that it would replace."""
     user = lock_user(user.id)
     user.email_codes.all().delete()
-    issue_code(scope=CodeScope(EmailCodePurpose.NEW_EMAIL, email, user), client_ip=client_ip)
+    scopes = [CodeScope(EmailCodePurpose.NEW_EMAIL, email, user)]
     if _is_replacement(user, email):
-        issue_code(scope=CodeScope(EmailCodePurpose.CURRENT_EMAIL, user.email, user), client_ip=client_ip)
+        scopes.append(CodeScope(EmailCodePurpose.CURRENT_EMAIL, user.email, user))
+    # Each code locks the rate limit of its recipient. A fixed order keeps parallel requests from deadlocking.
+    for scope in sorted(scopes, key=lambda scope: scope.email):
+        issue_code(scope=scope, client_ip=client_ip)
 
 
 def confirm_email_change(*, credential: DeviceCredential, code: str, current_email_code: str | None = None) -> User:

@@ -2,7 +2,7 @@ import pytest
 
 from creasebook.accounts.tests.factories import UserFactory, create_client
 from creasebook.accounts.tests.mail import get_mailed_code, get_wrong_code
-from creasebook.common.tests.helpers import get_error, get_invalid_fields
+from creasebook.common.tests.helpers import get_error, get_invalid_fields, get_sorted_statuses, run_in_parallel
 
 OLD_EMAIL = "old@example.com"
 NEW_EMAIL = "new@example.com"
@@ -41,7 +41,7 @@ class TestAddingAnEmail:
 
         assert verify_codes(goaltender_client, code=code).json()["email"] == NEW_EMAIL
 
-    def test_code_is_useless_to_another_account(self, goaltender_client, viewer_client):
+    def test_code_is_invalid_for_another_account(self, goaltender_client, viewer_client):
         assert get_error(verify_codes(viewer_client, code=request_code(goaltender_client))) == (410, "code_invalid")
 
     def test_corrected_address_replaces_the_mistyped_one(self, goaltender_client):
@@ -95,3 +95,12 @@ class TestReplacingAnEmail:
         verify_codes(goaltender_client, **codes)
 
         assert verify_codes(goaltender_client, **codes).json()["email"] == NEW_EMAIL
+
+    def test_two_accounts_can_swap_addresses_in_parallel(self, goaltender_client):
+        other_client = create_client(UserFactory(email=NEW_EMAIL))
+        requests = [
+            lambda: goaltender_client.post("/me/email", {"email": NEW_EMAIL}, REMOTE_ADDR="192.0.2.1"),
+            lambda: other_client.post("/me/email", {"email": OLD_EMAIL}, REMOTE_ADDR="192.0.2.2"),
+        ]
+
+        assert get_sorted_statuses(run_in_parallel(lambda send_request: send_request(), requests)) == [202, 202]

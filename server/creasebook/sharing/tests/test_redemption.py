@@ -63,7 +63,7 @@ def test_revoked_viewer_cannot_reuse_the_code(viewer, viewer_client):
     assert get_error(redeem_code(viewer_client)) == (410, "code_invalid")
 
 
-def test_active_link_outlasts_its_code(viewer, viewer_client):
+def test_link_stays_active_after_its_code_expires(viewer, viewer_client):
     link = ActiveShareLinkFactory(viewer=viewer, expires_at=timezone.now() - timedelta(days=1))
 
     assert viewer_client.get("/changes", {"ownerId": link.owner_id}).status_code == 200

@@ -17,6 +17,8 @@ from creasebook.games.tests.payloads import (
     post_sync,
     upload_records,
 )
+from creasebook.sharing.models import ShareLink
+from creasebook.sharing.tests.factories import ActiveShareLinkFactory
 from devtools.processes import wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -79,6 +81,31 @@ def test_read_during_an_uncommitted_write_gets_it_on_the_next_read(goaltender, g
     assert get_ids(second_read["games"][0]["shotEvents"]) == [shot["id"]]
 
 
+@pytest.fixture
+def page_read_between_uploads(goaltender, goaltender_client, game, second_connection):
+    """A page of the feed. Before each query of that read, another phone committed a new season and a shot of `game`."""
+    second_phone = create_client(goaltender)
+
+    def upload_before_query(execute, *arguments):
+        second_connection.submit(upload_records, second_phone, seasons=[build_season()], shots=[build_shot(game)]).result()
+        return execute(*arguments)
+
+    with connection.execute_wrapper(upload_before_query):
+        return post_sync(goaltender_client)
+
+
+def test_game_is_read_in_the_same_snapshot_as_its_shots(page_read_between_uploads):
+    (game,) = page_read_between_uploads["games"]
+
+    assert game["shots"] == len(game["shotEvents"]) > 0
+
+
+def test_cursor_skips_no_change_that_commits_during_the_read(goaltender_client, page_read_between_uploads):
+    next_page = post_sync(goaltender_client, cursor=page_read_between_uploads["cursor"])
+
+    assert len(set(get_ids(page_read_between_uploads["seasons"] + next_page["seasons"]))) == Season.objects.count()
+
+
 def test_second_of_two_accounts_inserting_one_id_gets_id_conflict(
     goaltender, goaltender_client, stranger_client, second_connection
 ):
@@ -103,3 +130,21 @@ def test_upload_during_account_deletion_returns_401(goaltender, goaltender_clien
         wait_until(is_blocking_another_connection, "the upload is blocked")
 
     assert upload.result().status_code == 401
+
+
+def test_upload_that_replaces_badges_does_not_deadlock_with_a_viewer_deletion(
+    goaltender, goaltender_client, season, second_connection
+):
+    link = ActiveShareLinkFactory(owner=goaltender, viewer__achievement_alerts=True)
+    viewer_client, game = create_client(link.viewer), build_final_game(season)
+    upload_records(goaltender_client, games=[game], shots=build_saves(game, 1))
+    streak_and_goal = [*build_saves(game, 10), build_shot(game, period="3", outcome="goal")]
+
+    with transaction.atomic():
+        # An account deletion locks its links, then deletes their alerts.
+        ShareLink.objects.select_for_update().get()
+        upload = second_connection.submit(goaltender_client.post, "/sync", {"shots": streak_and_goal})
+        wait_until(is_blocking_another_connection, "the upload is blocked")
+        deletion = viewer_client.delete("/me")
+
+    assert (deletion.status_code, upload.result().status_code) == (204, 200)
