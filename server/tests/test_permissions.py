@@ -97,7 +97,7 @@ class Scenario:
         }
 
     def send_request(self, operation, caller):
-        """Send one request and roll it back, so that every caller meets the same data."""
+        """Send one request and roll it back, so that every caller starts from the same database state."""
         method, path = operation.format(**self.path_ids).split()
         savepoint_id = transaction.savepoint()
         response = getattr(self.clients[caller], method.lower())(path, self.build_bodies().get(operation))

@@ -92,12 +92,12 @@ class DateTimeField(serializers.DateTimeField):
             raise serializers.ValidationError("Must be an ISO 8601 time, such as 2026-01-31T19:30:00Z.") from error
         if parsed_time.tzinfo is None:
             raise serializers.ValidationError("Must include a UTC offset, such as Z or -05:00.")
-        if parsed_time.microsecond % 1000:
-            raise serializers.ValidationError("Must have at most millisecond precision.")
         _require_supported_year(parsed_time)
         # The stored UTC value is checked too, so that a client can always upload what it has downloaded.
         utc_time = parsed_time.astimezone(UTC)
         _require_supported_year(utc_time)
+        if utc_time.microsecond % 1000:
+            raise serializers.ValidationError("Must have at most millisecond precision.")
         return utc_time
 
     def to_representation(self, value: datetime) -> str:

@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.core.exceptions import ValidationError as DjangoValidationError
+from django.db import DataError
 from django.db.models import QuerySet
 from rest_framework.exceptions import NotFound, ValidationError
 from rest_framework.pagination import CursorPagination
@@ -19,7 +20,7 @@ class ResultsPagination(CursorPagination):
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any] | None:
         try:
             return super().paginate_queryset(queryset, request, view)
-        except (NotFound, DjangoValidationError) as error:
+        except (NotFound, DjangoValidationError, DataError) as error:
             raise ValidationError({"cursor": ["Must be the cursor of a previous page's `next` URL."]}) from error
 
     def get_paginated_response(self, data: Any) -> Response:

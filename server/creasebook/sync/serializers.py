@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 
@@ -37,11 +38,19 @@ class UploadListField(serializers.ListField):
             return UploadItem(raw_fields=item, field_errors=flatten_field_errors(error.detail))
 
 
+class IdListField(serializers.ListField):
+    """Stops at the first invalid id. A body of 1 MB could otherwise produce half a million error messages."""
+
+    child = fields.UUIDField()
+
+    def run_child_validation(self, data: list[Any]) -> list[UUID]:
+        return [self.child.run_validation(item) for item in data]
+
+
 class DeletionUploadSerializer(serializers.Serializer[Any]):
     type = fields.ChoiceField(RecordType.choices)
     id = fields.UUIDField()
-    shotIds = serializers.ListField(
-        child=fields.UUIDField(),
+    shotIds = IdListField(
         source="shot_ids",
         required=False,
         help_text="For a game: the ids of the shots that it had when the user confirmed the deletion.",

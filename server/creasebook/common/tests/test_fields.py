@@ -72,6 +72,7 @@ def test_time_is_formatted_with_milliseconds():
         ("tomorrow", "ISO 8601"),
         ("2026-01-10T09:00:00", "UTC offset"),
         ("2026-01-10T09:00:00.123456Z", "millisecond"),
+        ("2026-01-10T09:00:00+01:00:00.000001", "millisecond"),
         ("1969-12-31T23:59:59Z", "year"),
         ("2200-12-31T23:00:00-05:00", "year"),
         ("9999-12-31T23:59:59-23:00", "year"),

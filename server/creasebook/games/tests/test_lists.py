@@ -1,3 +1,7 @@
+import base64
+
+import pytest
+
 from creasebook.common.tests.helpers import get_invalid_fields
 from creasebook.games.tests.payloads import build_game, build_season, build_shot, format_time, get_ids, upload_records
 
@@ -37,3 +41,10 @@ def test_shots_require_game_id(goaltender_client):
     response = goaltender_client.get("/shots")
 
     assert get_invalid_fields(response) == ["gameId"]
+
+
+@pytest.mark.parametrize(("path", "cursor"), [("/shots", b"p=%00"), ("/games", b"p=2026-01-10T09:00:00-23:00")])
+def test_page_cursor_that_the_database_cannot_parse_is_refused(goaltender_client, game, path, cursor):
+    response = goaltender_client.get(path, {"gameId": game["id"], "cursor": base64.b64encode(cursor).decode()})
+
+    assert get_invalid_fields(response) == ["cursor"]

@@ -5,7 +5,7 @@ from django.db.migrations.loader import MigrationLoader
 from creasebook.games.tests.payloads import BASE_TIME, post_sync
 
 
-def test_database_written_before_net_zones_opens_whole(goaltender, goaltender_client):
+def test_migration_keeps_the_rows_written_before_net_zones(goaltender, goaltender_client):
     # PostgreSQL cannot alter a table that has deferred constraint checks pending in the test's transaction.
     connection.cursor().execute("SET CONSTRAINTS ALL IMMEDIATE")
     call_command("migrate", "games", "0001_initial", verbosity=0)

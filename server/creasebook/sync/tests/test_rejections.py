@@ -93,6 +93,12 @@ def test_invalid_save_is_rejected_with_its_field(goaltender_client, game, field_
     assert not ShotEvent.objects.exists()
 
 
+def test_invalid_shot_ids_of_a_deletion_are_reported_as_one_error(goaltender_client, game):
+    response = post_sync(goaltender_client, deletions=[build_deletion("game", game) | {"shotIds": [1, None, "x"]}])
+
+    assert get_invalid_field_names(response) == ["shotIds"]
+
+
 def test_valid_record_is_stored_after_an_invalid_one(goaltender_client, game):
     invalid_shot, valid_shot = build_shot(game, x=2), build_shot(game)
 
