@@ -1,4 +1,4 @@
-from django.db import connection
+from django.contrib.auth import get_user_model
 from django.http import HttpRequest, JsonResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -16,8 +16,8 @@ class PublicAPIView(APIView):
 class HealthView(PublicAPIView):
     @extend_schema(responses=HealthSerializer)
     def get(self, request: Request) -> Response:
-        with connection.cursor() as cursor:
-            cursor.execute("SELECT 1")
+        # The query raises if the database is unreachable, and the exception handler answers 503.
+        get_user_model().objects.exists()
         return Response({"status": "ok"})
 
 

@@ -2,18 +2,17 @@ from collections.abc import Set
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db import connection
-from django.db.models.expressions import RawSQL
+from django.db.models import Q, QuerySet, Value
 from django.shortcuts import get_object_or_404
 from rest_framework import status
 
 from creasebook.accounts.models import User
 from creasebook.common.errors import ApiError
 from creasebook.games.choices import RecordType
-from creasebook.games.models import Game, Season
+from creasebook.games.models import Game, Season, Tombstone
 from creasebook.games.selectors import list_deleted_ids
 from creasebook.sharing.selectors import require_read_access
-from creasebook.sync.feed_sql import CHANGE_LIST_SQL, GAME_JSON_SQL, SEASON_JSON_SQL
+from creasebook.sync.feed_rows import GAME_ROWS, SEASON_ROWS
 
 PAGE_SIZE = 100
 
@@ -38,8 +37,11 @@ def require_valid_cursor(owner: User, cursor: int) -> None:
 
 def get_readable_change_page(*, user: User, owner_id: UUID, cursor: int) -> JsonObject:
     require_read_access(user=user, owner_id=owner_id)
-    require_valid_cursor(get_object_or_404(User, id=owner_id), cursor)
-    return get_change_page(owner_id, cursor)
+    page = get_change_page(owner_id, cursor)
+    # A change after `cursor` proves that it is valid, which saves a query on each read of a live game.
+    if page["cursor"] == cursor:
+        require_valid_cursor(get_object_or_404(User, id=owner_id), cursor)
+    return page
 
 
 def get_change_page(
@@ -53,8 +55,8 @@ def get_change_page(
     page = changes[:PAGE_SIZE]
     season_ids = {change.record_id for change in page if change.record_type == RecordType.SEASON} | named_season_ids
     game_ids = {change.record_id for change in page if change.record_type == RecordType.GAME} | named_game_ids
-    seasons, season_deletions = _read_records(Season, SEASON_JSON_SQL, owner_id, season_ids)
-    games, game_deletions = _read_records(Game, GAME_JSON_SQL, owner_id, game_ids)
+    seasons, season_deletions = _read_records(RecordType.SEASON, SEASON_ROWS, owner_id, season_ids)
+    games, game_deletions = _read_records(RecordType.GAME, GAME_ROWS, owner_id, game_ids)
     return {
         "cursor": page[-1].revision if page else cursor,
         "hasMore": len(changes) > PAGE_SIZE,
@@ -65,18 +67,21 @@ def get_change_page(
 
 
 def _list_changes(owner_id: UUID, cursor: int, limit: int) -> list[Change]:
-    with connection.cursor() as database_cursor:
-        database_cursor.execute(CHANGE_LIST_SQL, {"owner_id": owner_id, "cursor": cursor, "limit": limit})
-        return [Change(*row) for row in database_cursor]
+    """Read all three tables in one statement. With a snapshot per table, the next cursor could skip a concurrent change."""
+    is_changed = Q(owner_id=owner_id, revision__gt=cursor)
+    seasons = Season.objects.filter(is_changed).values_list("revision", "id", Value(RecordType.SEASON))
+    games = Game.objects.filter(is_changed).values_list("revision", "id", Value(RecordType.GAME))
+    tombstones = Tombstone.objects.filter(is_changed).exclude(record_type=RecordType.SHOT)
+    changes = seasons.union(games, tombstones.values_list("revision", "record_id", "record_type"), all=True)
+    return [Change(*row) for row in changes.order_by("revision")[:limit]]
 
 
 def _read_records(
-    model: type[Season | Game], json_sql: str, owner_id: UUID, record_ids: Set[UUID]
+    record_type: RecordType, rows: QuerySet[Any, Any], owner_id: UUID, record_ids: Set[UUID]
 ) -> tuple[list[JsonObject], list[JsonObject]]:
     """Return (records, deletions) for `record_ids`. An id that `owner_id` has neither stored nor deleted is omitted."""
     if not record_ids:
         return [], []
-    rows = model.objects.filter(owner_id=owner_id, id__in=record_ids).order_by("revision")
-    records = dict(rows.values_list("id", RawSQL(json_sql, [])))
-    deleted_ids = list_deleted_ids(owner_id, model.record_type, record_ids - records.keys())
-    return list(records.values()), [{"type": model.record_type, "id": record_id} for record_id in deleted_ids]
+    records = list(rows.filter(owner_id=owner_id, id__in=record_ids).order_by("revision"))
+    deleted_ids = list_deleted_ids(owner_id, record_type, record_ids - {record["id"] for record in records})
+    return records, [{"type": record_type, "id": record_id} for record_id in deleted_ids]

@@ -77,8 +77,9 @@ def test_named_game_is_returned_even_if_it_is_beyond_the_page(goaltender_client,
     assert game["id"] in get_ids(response["games"])
 
 
-def test_changes_refuses_a_cursor_ahead_of_the_server(get_changes, season):
-    assert get_changes(cursor=2)["code"] == "cursor_invalid"
+@pytest.mark.parametrize("cursor", [2, 10**30])
+def test_changes_refuses_a_cursor_ahead_of_the_server(get_changes, season, cursor):
+    assert get_changes(cursor)["code"] == "cursor_invalid"
 
 
 def test_sync_with_a_cursor_ahead_of_the_server_stores_nothing(goaltender_client):
