@@ -5,22 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { HeatMapCaption } from './HeatMapCaption';
 import { HeatMapGrid } from './HeatMapGrid';
 import { spacing } from '../../styles';
-import { AppButton, Card, ChoiceChip, SectionHeader } from '../common';
-
-interface HeatMapProps {
-    games: readonly GameWithShots[];
-    title?: string;
-}
+import { AppButton, Card, ChoiceChip } from '../common';
 
 /** A card with the heat map of `games`, its goals-only and full-rink toggles, a legend and the selected cell's totals. */
-export function HeatMap({ games, title }: HeatMapProps): ReactElement {
+export function HeatMap({ games }: { games: readonly GameWithShots[] }): ReactElement {
     const [metric, setMetric] = useState<HeatMapMetric>('shots');
     const [view, setView] = useState<RinkView>('defendingEnd');
     const heatMap = useMemo(() => calculateHeatMap(games, metric, view), [games, metric, view]);
 
     return (
         <Card>
-            {title !== undefined && <SectionHeader title={title} />}
             <View style={styles.controls}>
                 <ChoiceChip label="All shots" selected={metric === 'shots'} onPress={() => setMetric('shots')} />
                 <ChoiceChip label="Goals only" selected={metric === 'goalsAgainst'} onPress={() => setMetric('goalsAgainst')} />

@@ -1,7 +1,6 @@
 export * from './AnalyticsLinks';
 export * from './CompareTab';
 export * from './GoalsOnNet';
-export * from './HeatMap';
 export * from './HeatMapCaption';
 export * from './HeatMapGrid';
 export * from './HeatMapTab';

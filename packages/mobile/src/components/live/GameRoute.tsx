@@ -3,13 +3,13 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { useLiveGamePolling } from '../../hooks/useLiveGamePolling';
 import { useAppSelector } from '../../state/hooks';
 import { selectGame, selectOwnerIdOfGame } from '../../state/records';
 import { selectGoaltender } from '../../state/sharing';
-import { selectFirstDownloadStatus } from '../../state/sync';
+import { PendingDownloadState } from '../games';
 import { NotFoundScreen, Screen } from '../layout';
-import { FirstDownloadProgress } from '../sync';
 import { NoAccessScreen } from '../viewer';
 
 export interface GameScreenProps {
@@ -30,12 +30,14 @@ export function GameRoute({ content: Content, requiresStartedGame }: GameRoutePr
     const user = useCurrentUser();
     const cachedOwnerId = useAppSelector((state) => selectOwnerIdOfGame(state, gameId));
     // Revocation removes the game from the store, so the owner is retained to distinguish it from a deletion.
-    const [initialOwnerId] = useState(cachedOwnerId);
-    const ownerId = cachedOwnerId ?? initialOwnerId ?? user.id;
+    const [ownerId, setOwnerId] = useState(cachedOwnerId ?? user.id);
+    if (cachedOwnerId !== undefined && cachedOwnerId !== ownerId) {
+        setOwnerId(cachedOwnerId);
+    }
     const isOwner = ownerId === user.id;
     const game = useAppSelector((state) => selectGame(state, ownerId, gameId));
     const goaltender = useAppSelector((state) => selectGoaltender(state, ownerId));
-    const isDownloaded = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'complete');
+    const isDownloaded = useIsDownloaded(ownerId);
     useLiveGamePolling(ownerId, !isOwner && game?.status === 'live');
 
     if (requiresStartedGame && game?.status === 'scheduled') {
@@ -50,7 +52,7 @@ export function GameRoute({ content: Content, requiresStartedGame }: GameRoutePr
     if (user.role === 'goaltender' && !isDownloaded) {
         return (
             <Screen title="Game">
-                <FirstDownloadProgress ownerId={ownerId} />
+                <PendingDownloadState ownerId={ownerId} />
             </Screen>
         );
     }

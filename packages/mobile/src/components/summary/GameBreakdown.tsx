@@ -2,8 +2,9 @@ import { hasLocation } from '@creasebook/shared';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
+import { MiniHeatMap } from './MiniHeatMap';
 import { formatCount } from '../../formatting';
-import { GoalsOnNet, HeatMap, PeriodTable } from '../analytics';
+import { GoalsOnNet, PeriodTable } from '../analytics';
 import { AppButton, Avatar, Card, EmptyState, ListRow, Notice, RowGroup } from '../common';
 import type { GameScreenProps } from '../live';
 
@@ -33,7 +34,7 @@ export function GameBreakdown({ game, goaltender, isOwner }: GameScreenProps): R
         <>
             <PeriodTable games={games} />
             {game.shotEvents.some(hasLocation) ? (
-                <HeatMap games={games} title="Where the shots came from" />
+                <MiniHeatMap game={game} />
             ) : (
                 <Notice
                     icon="clipboard-text-outline"

@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildShot, buildShots } from '../../../../../shared/src/__tests__/builders';
 import { countMarkers, getTotals, renderGameScreen } from '../../../../test/gameScreens';
@@ -73,6 +76,19 @@ it('leads to Game Summary once the game is final', async () => {
 
 it('shows no access as soon as the viewer is revoked', async () => {
     const { phone, owner, link } = await renderFollowGame();
+
+    await act(async () => phone.server.requestAs(owner.user.id, `DELETE /shares/${link.id}`));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'No access' })).toBeOnTheScreen();
+});
+
+it('shows no access after a revocation when the screen opened before its game was downloaded', async () => {
+    const { phone, owner, link, getGame } = await renderFollowGame();
+    const newGame = { ...getGame(), id: randomUUID(), shotEvents: [] };
+    await act(async () => router.push(`/game/${newGame.id}/follow`));
+    await act(async () => phone.server.seedRecords(owner.user.id, { games: [newGame] }));
+    await advanceTime();
 
     await act(async () => phone.server.requestAs(owner.user.id, `DELETE /shares/${link.id}`));
     await advanceTime();

@@ -16,11 +16,24 @@ describe('acceptance check 12', () => {
 });
 
 describe('a final game', () => {
-    it('shows the period table and the heat map', async () => {
+    it('shows the period table', async () => {
         await renderSummary();
 
         expect(screen.getByLabelText('P1: 4 shots, 3 saves, 1 goal, save percentage .750')).toBeOnTheScreen();
+    });
+
+    it('shows the heat map', async () => {
+        await renderSummary();
+
         expect(screen.getByRole('heading', { name: 'Where the shots came from' })).toBeOnTheScreen();
+    });
+
+    it('limits the heat map to goals on request', async () => {
+        await renderSummary({ shotEvents: [buildShot({ x: 0.2, y: 0.65 }), buildShot({ outcome: 'goal' })] });
+
+        await pressButton('Goals only');
+
+        expect(screen.getByRole('button', { name: /: 1 shot/ })).toHaveAccessibleName(/1 goal/);
     });
 
     it('shows the badges that it earned', async () => {
@@ -108,6 +121,16 @@ describe('a game that is not final', () => {
 
         expect(getPathname()).toBe(`/game/${gameId}/${expectedSegment}`);
     });
+});
+
+it('shows a viewer a new shot by the next poll when the socket loses its notification', async () => {
+    const { phone, recordShotOnServer } = await renderSummary({ ...LIVE_GAME, isViewer: true });
+    phone.server.changeListeners.clear();
+
+    await recordShotOnServer();
+    await advanceTime(30_000);
+
+    expect(getTotals()).toContain('Shots: 5');
 });
 
 it.each([SCHEDULED_GAME, LIVE_GAME, { status: 'final' }])(

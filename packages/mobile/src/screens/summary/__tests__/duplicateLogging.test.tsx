@@ -10,7 +10,7 @@ import { recordShots } from '../../../state/records';
 const SYNC_DELAY_MS = 5_000;
 
 /** This phone logs `ownShots` offline while another phone uploads `otherShots`, and then reconnects. */
-async function renderAfterBothPhonesSync(ownShots, otherShots) {
+async function renderSummaryOfTwoLogs(ownShots, otherShots) {
     const app = await renderGameScreen('');
     const { phone, store, owner, gameId } = app;
     const deviceId = randomUUID();
@@ -28,7 +28,7 @@ async function renderAfterBothPhonesSync(ownShots, otherShots) {
 
 describe('two parents who each logged the same 25-shot game offline', () => {
     const buildLog = (goalCount) => [...buildShots(10, 0), ...buildShots(15 - goalCount, goalCount, { period: '2' })];
-    const renderDuplicatedGame = () => renderAfterBothPhonesSync(buildLog(1), buildLog(2));
+    const renderDuplicatedGame = () => renderSummaryOfTwoLogs(buildLog(1), buildLog(2));
 
     it('are shown both counts', async () => {
         await renderDuplicatedGame();
@@ -63,7 +63,7 @@ describe('two parents who each logged the same 25-shot game offline', () => {
 });
 
 it('keeps the shots of a period that only the other phone logged', async () => {
-    await renderAfterBothPhonesSync(buildShots(5, 0), [...buildShots(4, 0), ...buildShots(7, 0, { period: '2' })]);
+    await renderSummaryOfTwoLogs(buildShots(5, 0), [...buildShots(4, 0), ...buildShots(7, 0, { period: '2' })]);
 
     await pressButton('Keep this phone’s shots');
     await pressButton('Delete');
