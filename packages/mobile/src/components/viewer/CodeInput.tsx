@@ -16,6 +16,14 @@ interface CodeInputProps {
 /** The library's default of one character a cell would truncate a paste. This fits the whole invite message. */
 const MAX_PASTE_LENGTH = 1_000;
 
+/** A code that is pasted into a filled cell arrives with that cell's character before or after it. */
+function removeTypedCharacter(cellText: string, typedText: string): string {
+    if (cellText.length !== LIMITS.inviteCodeLength + 1 || typedText === '' || /\W/.test(cellText)) {
+        return cellText;
+    }
+    return typedText.includes(cellText.charAt(0)) ? cellText.slice(1) : cellText.slice(0, -1);
+}
+
 export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps): ReactElement {
     const { colors } = useAppTheme();
     const otpInput = useRef<OTPTextInput>(null);
@@ -27,7 +35,7 @@ export function CodeInput({ value, hasError, onChange, onPaste }: CodeInputProps
 
     function detectPaste(cellText: string): void {
         if (cellText.length >= LIMITS.inviteCodeLength) {
-            onPaste(cellText);
+            onPaste(removeTypedCharacter(cellText, value));
         }
     }
 

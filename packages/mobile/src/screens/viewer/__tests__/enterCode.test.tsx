@@ -76,6 +76,15 @@ describe('entering a code', () => {
         expect(screen.getByText('You’re following Demo Goalie')).toBeOnTheScreen();
     });
 
+    it('accepts a code that is pasted after a typed character', async () => {
+        const { code } = await renderInvitedViewer();
+        await editCell(0, 'A');
+
+        await editCell(0, `A${code}`);
+
+        expect(screen.getByText('You’re following Demo Goalie')).toBeOnTheScreen();
+    });
+
     it('replaces a mistyped character that is typed over', async () => {
         const { code } = await renderInvitedViewer();
         await typeCode(`${code.slice(0, 2)}0${code.slice(3)}`);
