@@ -2,10 +2,11 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TOOLBAR_WIDTH } from './calculateRinkLayout';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppSelector } from '../../state/hooks';
 import { selectPreferences } from '../../state/preferences';
-import { spacing, useAppTheme } from '../../styles';
+import { radius, spacing, useAppTheme } from '../../styles';
 import { Card } from '../common';
 import { SyncBanner } from '../sync';
 
@@ -24,6 +25,9 @@ interface LiveRinkLayoutProps {
 
 const SIDEBAR_WIDTH = 380;
 
+/** In a shorter rink area the toolbar reaches the top, so the banner has to end beside it. */
+const MIN_HEIGHT_FOR_FULL_WIDTH_BANNER = 250;
+
 /** A page that never scrolls. The sync banner and `sheet` are overlays, so neither resizes the rink. */
 export function LiveRinkLayout({ header, renderRink, sidebar, controls, sheet, prompt }: LiveRinkLayoutProps): ReactElement {
     const { colors } = useAppTheme();
@@ -31,6 +35,7 @@ export function LiveRinkLayout({ header, renderRink, sidebar, controls, sheet, p
     const isTablet = useIsTablet();
     const [sheetHeight, setSheetHeight] = useState(0);
     const [controlsHeight, setControlsHeight] = useState(0);
+    const [isRinkAreaShort, setIsRinkAreaShort] = useState(false);
     const coveredHeight = sheet && !isTablet ? Math.max(0, sheetHeight - controlsHeight) : 0;
     const isZoomed = useAppSelector((state) => selectPreferences(state).rinkView !== 'full');
     const promptCard = prompt ? <Card style={[styles.prompt, { borderColor: colors.outline }]}>{prompt}</Card> : null;
@@ -41,10 +46,13 @@ export function LiveRinkLayout({ header, renderRink, sidebar, controls, sheet, p
             <View style={[styles.fill, isTablet && styles.columns]}>
                 <View style={styles.fill}>
                     {!isTablet && isZoomed && promptCard}
-                    <View style={styles.fill}>
+                    <View
+                        onLayout={(event) => setIsRinkAreaShort(event.nativeEvent.layout.height < MIN_HEIGHT_FOR_FULL_WIDTH_BANNER)}
+                        style={styles.fill}
+                    >
                         {renderRink(coveredHeight)}
                         <View style={styles.overlays}>
-                            <SyncBanner />
+                            <SyncBanner style={isRinkAreaShort && styles.bannerBesideToolbar} />
                             {!isTablet && !isZoomed && promptCard}
                         </View>
                     </View>
@@ -77,6 +85,12 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     columns: { flexDirection: 'row' },
     overlays: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+    bannerBesideToolbar: {
+        marginRight: TOOLBAR_WIDTH,
+        paddingHorizontal: spacing.xs,
+        paddingVertical: spacing.xs,
+        borderBottomRightRadius: radius.control,
+    },
     prompt: { margin: spacing.sm, padding: spacing.sm },
     footer: { borderTopWidth: 1 },
     sidebar: { width: SIDEBAR_WIDTH, borderLeftWidth: 1, boxSizing: 'content-box' },

@@ -1,3 +1,2 @@
-export { ownerDataChanged } from './events';
 export { addLiveUpdateListeners } from './listeners';
 export { POLL_INTERVAL_MS } from './LiveConnection';
