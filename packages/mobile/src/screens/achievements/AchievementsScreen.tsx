@@ -9,10 +9,11 @@ import { Screen } from '../../components/layout';
 import { FirstDownloadProgress } from '../../components/sync';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useGoaltender } from '../../hooks/useGoaltender';
+import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { selectBadgeStatuses } from '../../state/achievements';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useAppDispatch } from '../../state/hooks';
 import { selectFinalGames } from '../../state/records';
-import { selectFirstDownloadStatus, syncNow } from '../../state/sync';
+import { syncNow } from '../../state/sync';
 import { brandColors, spacing } from '../../styles';
 
 function EarnedCount({ earnedCount, totalCount }: { earnedCount: number; totalCount: number }): ReactElement {
@@ -34,7 +35,7 @@ export function AchievementsScreen(): ReactElement {
     const { ownerId, displayName, isViewed } = useGoaltender();
     const statuses = useFocusedSelector((state) => selectBadgeStatuses(state, ownerId));
     const finalGames = useFocusedSelector((state) => selectFinalGames(state, ownerId));
-    const isDownloaded = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'complete');
+    const isDownloaded = useIsDownloaded(ownerId);
 
     return (
         <Screen

@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 
 import { LockedBadgeScreen } from './LockedBadgeScreen';
 import { ShareBadgeScreen } from './ShareBadgeScreen';
-import { NotFoundScreen } from '../../components/layout';
+import { PendingDownloadState } from '../../components/games';
+import { NotFoundScreen, Screen } from '../../components/layout';
 import { NoAccessScreen } from '../../components/viewer';
+import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { selectBadgeStatuses } from '../../state/achievements';
 import { useAppSelector } from '../../state/hooks';
 import { selectGame } from '../../state/records';
@@ -17,6 +19,7 @@ export function BadgeScreen(): ReactElement {
     const goaltenderName = useAppSelector((state) => selectGoaltender(state, ownerId)?.displayName);
     const status = useAppSelector((state) => selectBadgeStatuses(state, ownerId).find(({ badge }) => badge.key === badgeKey));
     const game = useAppSelector((state) => (gameId ? selectGame(state, ownerId, gameId) : undefined));
+    const isDownloaded = useIsDownloaded(ownerId);
 
     if (goaltenderName === undefined) {
         return <NoAccessScreen />;
@@ -26,9 +29,15 @@ export function BadgeScreen(): ReactElement {
     }
     const isShutoutCard = status.badge === SHUTOUT_BADGE && game !== undefined && isShutout(game);
     const award = isShutoutCard ? createBadgeAward(SHUTOUT_BADGE, game) : status.award;
-    return award ? (
-        <ShareBadgeScreen award={award} goaltenderName={goaltenderName} />
-    ) : (
-        <LockedBadgeScreen ownerId={ownerId} status={status} />
-    );
+    if (award) {
+        return <ShareBadgeScreen award={award} goaltenderName={goaltenderName} />;
+    }
+    if (!isDownloaded) {
+        return (
+            <Screen title="Badge" leading="close">
+                <PendingDownloadState ownerId={ownerId} />
+            </Screen>
+        );
+    }
+    return <LockedBadgeScreen status={status} />;
 }

@@ -7,18 +7,16 @@ import { Text } from 'react-native-paper';
 import { BadgeArt, BadgeProgressBar } from '../../components/achievements';
 import { Card, Figure, Overline, SecondaryText } from '../../components/common';
 import { Screen } from '../../components/layout';
-import { FirstDownloadProgress } from '../../components/sync';
 import { formatNumber } from '../../formatting';
 import { formatBadgeName, formatBadgeProgress, formatBadgeRequirement } from '../../state/achievements';
 import { spacing } from '../../styles';
 
-export function LockedBadgeScreen({ ownerId, status }: { ownerId: string; status: BadgeStatus }): ReactElement {
+export function LockedBadgeScreen({ status }: { status: BadgeStatus }): ReactElement {
     const { badge, progress } = status;
     const progressNote = badge.family === 'save_streak' ? 'Best so far' : `${formatNumber(badge.threshold - progress)} to go`;
 
     return (
         <Screen title="Not earned yet" leading="close">
-            <FirstDownloadProgress ownerId={ownerId} />
             <View style={styles.content}>
                 <BadgeArt badge={badge} width={144} isLocked />
                 <View style={styles.description}>

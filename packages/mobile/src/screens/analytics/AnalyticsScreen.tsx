@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { AnalyticsLinks, CompareTab, HeatMapTab, PeriodsTab, TrendTab } from '../../components/analytics';
 import { AppButton, EmptyState, Notice, SegmentedControl, Select } from '../../components/common';
+import { PendingDownloadState } from '../../components/games';
 import { Screen } from '../../components/layout';
-import { FirstDownloadProgress } from '../../components/sync';
 import { useGoaltender } from '../../hooks/useGoaltender';
+import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { useSeasonFilter } from '../../hooks/useSeasonFilter';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectFirstDownloadStatus, syncNow } from '../../state/sync';
+import { useAppDispatch } from '../../state/hooks';
+import { syncNow } from '../../state/sync';
 import { spacing } from '../../styles';
 
 const TABS = [
@@ -25,7 +26,7 @@ type Tab = (typeof TABS)[number]['value'];
 export function AnalyticsScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const { ownerId, displayName, catchingHand, isViewed } = useGoaltender();
-    const isDownloaded = useAppSelector((state) => selectFirstDownloadStatus(state, ownerId) === 'complete');
+    const isDownloaded = useIsDownloaded(ownerId);
     const { picker, season, games, careerGames, playedSeasons } = useSeasonFilter(ownerId);
     const [tab, setTab] = useState<Tab>('trend');
     const hasFinalGames = careerGames.length > 0;
@@ -33,7 +34,7 @@ export function AnalyticsScreen(): ReactElement {
 
     function renderEmptyState(): ReactElement {
         if (!isDownloaded) {
-            return <FirstDownloadProgress ownerId={ownerId} />;
+            return <PendingDownloadState ownerId={ownerId} />;
         }
         const message = season
             ? `${season.name} has no finished games yet.`

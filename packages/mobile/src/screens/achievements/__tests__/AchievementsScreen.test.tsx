@@ -115,7 +115,7 @@ describe('the badge card', () => {
         expect(screen.queryByText('Couldn’t share the card')).not.toBeOnTheScreen();
     });
 
-    it('is replaced by the download notice until the games have downloaded', async () => {
+    it('is replaced by the download status until the games have downloaded', async () => {
         const { phone, deviceSecret, user } = seedGoaltender([SHUTOUT_GAME]);
         const { store } = await renderApp(phone);
         phone.network.holdNextRequest('POST /sync');
