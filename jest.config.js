@@ -36,6 +36,8 @@ process.env.TZ = 'America/Vancouver';
 
 module.exports = {
     testTimeout: 120_000,
+    // Each screen test file loads the whole app, and a worker does not release that memory.
+    workerIdleMemoryLimit: '700MB',
     projects: [
         {
             displayName: 'node',

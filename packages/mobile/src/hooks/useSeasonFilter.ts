@@ -21,12 +21,15 @@ interface SeasonFilter {
 
 /** Filters the owner's final games by season. Until the user chooses, it selects the current one of the played seasons. */
 export function useSeasonFilter(ownerId: string): SeasonFilter {
-    const seasons = sortSeasons(useFocusedSelector((state) => selectSeasons(state, ownerId)));
+    const storedSeasons = useFocusedSelector((state) => selectSeasons(state, ownerId));
     const careerGames = useFocusedSelector((state) => selectFinalGames(state, ownerId));
     const [chosenValue, setChosenValue] = useState<string>();
 
-    const playedSeasonIds = useMemo(() => new Set(careerGames.map((game) => game.seasonId)), [careerGames]);
-    const playedSeasons = seasons.filter(({ id }) => playedSeasonIds.has(id));
+    const seasons = useMemo(() => sortSeasons(storedSeasons), [storedSeasons]);
+    const playedSeasons = useMemo(() => {
+        const playedSeasonIds = new Set(careerGames.map((game) => game.seasonId));
+        return seasons.filter(({ id }) => playedSeasonIds.has(id));
+    }, [seasons, careerGames]);
     const season =
         chosenValue === ALL_SEASONS.value
             ? undefined

@@ -62,7 +62,6 @@ function SeasonComparison({ left, right, games, header }: SeasonComparisonProps)
 
     return (
         <ResponsiveColumns
-            deferSecondary
             primary={
                 <>
                     {header}

@@ -41,7 +41,6 @@ function ShotBreakdowns({ games, catchingHand }: HeatMapTabProps): ReactElement 
 export function HeatMapTab({ games, catchingHand }: HeatMapTabProps): ReactElement {
     return (
         <ResponsiveColumns
-            deferSecondary
             primary={<HeatMap games={games} />}
             secondary={<ShotBreakdowns games={games} catchingHand={catchingHand} />}
         />

@@ -87,7 +87,8 @@ export function TrendChart({ points, selectedIndex, onSelectIndex }: TrendChartP
             role="img"
             aria-label={describeTrend(points)}
             style={{ height }}
-            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+            // A hidden tab can report a width of 0.
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
         >
             {layout && (
                 <Svg width={width} height={height}>

@@ -1,9 +1,6 @@
 export * from './AnalyticsLinks';
-export * from './CompareTab';
+export { ANALYTICS_TABS, type AnalyticsTab, AnalyticsTabs } from './AnalyticsTabs';
 export * from './GoalsOnNet';
 export * from './HeatMapCaption';
 export * from './HeatMapGrid';
-export * from './HeatMapTab';
-export * from './PeriodsTab';
 export * from './PeriodTable';
-export * from './TrendTab';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AnalyticsLinks, CompareTab, HeatMapTab, PeriodsTab, TrendTab } from '../../components/analytics';
+import { ANALYTICS_TABS, AnalyticsLinks, type AnalyticsTab, AnalyticsTabs } from '../../components/analytics';
 import { AppButton, EmptyState, Notice, SegmentedControl, Select } from '../../components/common';
 import { PendingDownloadState } from '../../components/games';
 import { Screen } from '../../components/layout';
@@ -13,22 +13,13 @@ import { useAppDispatch } from '../../state/hooks';
 import { syncNow } from '../../state/sync';
 import { spacing } from '../../styles';
 
-const TABS = [
-    { value: 'trend', label: 'Trend' },
-    { value: 'heatMap', label: 'Heat map' },
-    { value: 'periods', label: 'Periods' },
-    { value: 'compare', label: 'Compare' },
-] as const;
-
-type Tab = (typeof TABS)[number]['value'];
-
 /** The analytics of the route's `ownerId` for a viewer, otherwise of the signed-in goaltender. */
 export function AnalyticsScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const { ownerId, displayName, catchingHand, isViewed } = useGoaltender();
     const isDownloaded = useIsDownloaded(ownerId);
     const { picker, season, games, careerGames, playedSeasons } = useSeasonFilter(ownerId);
-    const [tab, setTab] = useState<Tab>('trend');
+    const [tab, setTab] = useState<AnalyticsTab>('trend');
     const hasFinalGames = careerGames.length > 0;
     const linkProps = tab === 'compare' ? { games: careerGames } : { games, season };
 
@@ -44,23 +35,6 @@ export function AnalyticsScreen(): ReactElement {
                 {!isViewed && <AppButton label="Go to Home" variant="outlined" onPress={() => router.navigate('/home')} />}
             </EmptyState>
         );
-    }
-
-    function renderTab(): ReactElement {
-        if (tab === 'compare') {
-            return <CompareTab seasons={playedSeasons} games={careerGames} />;
-        }
-        if (games.length === 0) {
-            return renderEmptyState();
-        }
-        switch (tab) {
-            case 'trend':
-                return <TrendTab games={games} />;
-            case 'heatMap':
-                return <HeatMapTab games={games} catchingHand={catchingHand} />;
-            case 'periods':
-                return <PeriodsTab games={games} />;
-        }
     }
 
     return (
@@ -79,7 +53,7 @@ export function AnalyticsScreen(): ReactElement {
                         label="Analytics"
                         tone="scoreboard"
                         optionRole="tab"
-                        options={TABS}
+                        options={ANALYTICS_TABS}
                         value={tab}
                         onChange={setTab}
                     />
@@ -91,8 +65,16 @@ export function AnalyticsScreen(): ReactElement {
             {hasFinalGames && !isDownloaded && (
                 <Notice message="Some games haven’t downloaded yet, so these numbers are incomplete." />
             )}
-            {hasFinalGames ? renderTab() : renderEmptyState()}
-            {linkProps.games.length > 0 && <AnalyticsLinks {...linkProps} />}
+            {hasFinalGames && (
+                <AnalyticsTabs
+                    selectedTab={tab}
+                    games={games}
+                    careerGames={careerGames}
+                    playedSeasons={playedSeasons}
+                    catchingHand={catchingHand}
+                />
+            )}
+            {linkProps.games.length > 0 ? <AnalyticsLinks {...linkProps} /> : renderEmptyState()}
         </Screen>
     );
 }

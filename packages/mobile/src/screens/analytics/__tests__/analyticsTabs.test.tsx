@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MIXED_LENGTH_SEASONS } from './mixedLengthSeasons';
 import { openAnalytics } from './openAnalytics';
-import { chooseOption, pressButton } from '../../../../test/renderApp';
+import { chooseOption, pressButton, pressControl } from '../../../../test/renderApp';
 import { setWindowSize } from '../../../../test/windowSize';
 
 beforeEach(() => setWindowSize('phone'));
@@ -83,6 +83,16 @@ describe('Heat map tab', () => {
     it('keeps only the cells with a goal for "Goals only"', async () => {
         await openAnalytics(seasons, 'Heat map');
         fireEvent.press(screen.getByLabelText('Goals only'));
+
+        expect(getCells()).toHaveLength(1);
+    });
+
+    it('keeps "Goals only" selected after a visit to another tab', async () => {
+        await openAnalytics(seasons, 'Heat map');
+        fireEvent.press(screen.getByLabelText('Goals only'));
+
+        await pressControl('tab', 'Periods');
+        await pressControl('tab', 'Heat map');
 
         expect(getCells()).toHaveLength(1);
     });
